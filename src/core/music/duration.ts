@@ -55,9 +55,13 @@ export function formatDuration(duration: Duration): string {
   return addArticle(`${duration} note`);
 }
 
-/** Returns "bar 3" for a downbeat, otherwise "bar 3, beat 2" or "bar 3, beat 2½". */
-export function formatOnset({ bar, beat }: Onset): string {
-  if (beat === 0) return `bar ${bar}`;
+/** Returns "beat 2" or "beat 2½", counting in quarters. `beat` is a fraction of the bar. */
+export function formatBeat(beat: number): string {
   const beatNumber = beat * 4 + 1;
-  return `bar ${bar}, beat ${Math.floor(beatNumber)}${Number.isInteger(beatNumber) ? '' : '½'}`;
+  return `beat ${Math.floor(beatNumber)}${Number.isInteger(beatNumber) ? '' : '½'}`;
+}
+
+/** Returns "bar 3" for a downbeat, otherwise "bar 3, beat 2". */
+export function formatOnset({ bar, beat }: Onset): string {
+  return beat === 0 ? `bar ${bar}` : `bar ${bar}, ${formatBeat(beat)}`;
 }

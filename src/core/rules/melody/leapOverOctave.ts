@@ -1,0 +1,15 @@
+import { ALL_SPECIES } from '../../exercise/model';
+import { STEPS } from '../../music/interval';
+import { defineRule } from '../rule';
+
+export const leapOverOctaveRule = defineRule({
+  id: 'leap-over-octave',
+  topic: 'melody',
+  severity: 'fault',
+  source: 'method',
+  pages: '53, 60',
+  species: ALL_SPECIES,
+  detect(note) {
+    return note.previous && Math.abs(note.move) > STEPS.octave ? [note.previous, note] : undefined;
+  },
+});

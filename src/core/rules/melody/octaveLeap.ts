@@ -1,0 +1,16 @@
+import { ALL_SPECIES } from '../../exercise/model';
+import { STEPS } from '../../music/interval';
+import { defineRule } from '../rule';
+
+export const octaveLeapRule = defineRule({
+  id: 'octave-leap',
+  topic: 'melody',
+  severity: 'caution',
+  source: 'later',
+  species: ALL_SPECIES,
+  detect(note) {
+    return note.previous && Math.abs(note.move) === STEPS.octave
+      ? [note.previous, note]
+      : undefined;
+  },
+});

@@ -1,0 +1,14 @@
+import { ALL_SPECIES } from '../../exercise/model';
+import { findHiddenParallels } from '../figures';
+import { defineRule } from '../rule';
+
+export const hiddenOctavesRule = defineRule({
+  id: 'hidden-octaves',
+  topic: 'motion',
+  severity: 'caution',
+  source: 'later',
+  species: ALL_SPECIES,
+  detect(note) {
+    return findHiddenParallels(note, 'octave');
+  },
+});
