@@ -22,6 +22,8 @@ module.exports = {
       displayName: 'core',
       testMatch: ['<rootDir>/src/{config,core}/**/*.test.ts'],
       testPathIgnorePatterns: ['/src/core/device/'],
+      // Global lookups in Jest's sandbox would dominate the solver's running time.
+      sandboxInjectedGlobals: ['Math', 'Infinity', 'undefined'],
       transformIgnorePatterns,
     },
     {

@@ -53,6 +53,8 @@ export interface CounterpointNotation {
   readonly position?: Position;
   /** Defaults to the bundled cantus of `mode`. */
   readonly cantus?: string;
+  /** The bar in which `line` starts. Defaults to 1. */
+  readonly firstBar?: number;
 }
 
 export function parseCounterpoint({
@@ -61,9 +63,15 @@ export function parseCounterpoint({
   mode = 'dorian',
   position = 'above',
   cantus,
+  firstBar = 1,
 }: CounterpointNotation): Counterpoint {
   const cantusReference = cantus
     ? createCantusReference(parseCantus(mode, cantus))
     : { cantusId: mode };
-  return { species, position, ...cantusReference, notes: parseLine(line) };
+  return {
+    species,
+    position,
+    ...cantusReference,
+    notes: parseLine('|'.repeat(firstBar - 1) + line),
+  };
 }

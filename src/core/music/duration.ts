@@ -31,7 +31,7 @@ export function getBarStartTick(bar: number): number {
 }
 
 export function getStartTick({ bar, beat }: Onset): number {
-  return (bar - 1 + beat) * TICKS_PER_BAR;
+  return Math.round((bar - 1 + beat) * TICKS_PER_BAR);
 }
 
 export function getEndTick(note: Onset & { readonly duration: Duration }): number {
@@ -64,4 +64,9 @@ export function formatBeat(beat: number): string {
 /** Returns "bar 3" for a downbeat, otherwise "bar 3, beat 2". */
 export function formatOnset({ bar, beat }: Onset): string {
   return beat === 0 ? `bar ${bar}` : `bar ${bar}, ${formatBeat(beat)}`;
+}
+
+/** Returns "bar 3" or "bars 3–5". */
+export function formatBarRange(firstBar: number, lastBar: number): string {
+  return firstBar === lastBar ? `bar ${firstBar}` : `bars ${firstBar}–${lastBar}`;
 }

@@ -1,5 +1,5 @@
 import { capitalizeText } from '../text';
-import { formatPitchClass, getLetter, type Pitch } from './pitch';
+import { formatPitchClass, getLetter, type Accidental, type Pitch } from './pitch';
 
 export const MODES = ['dorian', 'phrygian', 'lydian', 'mixolydian', 'aeolian', 'ionian'] as const;
 export type Mode = (typeof MODES)[number];
@@ -31,18 +31,18 @@ export function findModeByFinal(pitch: Pitch): Mode | undefined {
   return MODES.find((mode) => MODE_DEFINITIONS[mode].finalLetter === formatPitchClass(pitch));
 }
 
-/** `remainingBarCount` is the number of bars after the one that holds `pitch`. */
-export function isPitchInMode(pitch: Pitch, mode: Mode, remainingBarCount: number): boolean {
-  if (pitch.accidental === 'flat') {
-    return MODE_DEFINITIONS[mode].allowsBFlat && getLetter(pitch.step) === 'B';
-  }
-  if (pitch.accidental === 'sharp') {
-    return (
-      remainingBarCount < CADENCE_BAR_COUNT &&
-      MODE_DEFINITIONS[mode].cadenceSharps.includes(getLetter(pitch.step))
-    );
-  }
-  return true;
+/** Returns the accidental that `mode` permits on `step`, with `remainingBarCount` bars to come. */
+export function findModalAccidental(
+  step: number,
+  mode: Mode,
+  remainingBarCount: number,
+): Accidental | undefined {
+  const { allowsBFlat, cadenceSharps } = MODE_DEFINITIONS[mode];
+  const letter = getLetter(step);
+  if (allowsBFlat && letter === 'B') return 'flat';
+  return remainingBarCount < CADENCE_BAR_COUNT && cadenceSharps.includes(letter)
+    ? 'sharp'
+    : undefined;
 }
 
 /** Returns the note that leads up to `finalStep` at the cadence. */

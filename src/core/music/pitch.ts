@@ -17,7 +17,7 @@ export const LETTERS = 'CDEFGAB';
 export const MAJOR_SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
 
 const MIDDLE_C_OCTAVE = 4;
-const ALTERATIONS = { none: 0, flat: -1, natural: 0, sharp: 1 };
+
 const SYMBOLS = { none: '', flat: '♭', natural: '', sharp: '♯' };
 
 /** Returns 0 for any C, up to 6 for any B. */
@@ -45,22 +45,25 @@ export function findNearestStep(letter: string, referenceStep: number): number {
 
 /** Returns the semitones that `accidental` adds to a natural note. */
 export function getAlteration(accidental: Accidental): number {
-  return ALTERATIONS[accidental];
+  if (accidental === 'flat') return -1;
+  return accidental === 'sharp' ? 1 : 0;
 }
 
 /** Returns undefined unless `alteration` is -1, 0 or 1. */
 export function findAccidental(alteration: number): Accidental | undefined {
-  return ACCIDENTALS.find((accidental) => ALTERATIONS[accidental] === alteration);
+  return ACCIDENTALS.find((accidental) => getAlteration(accidental) === alteration);
 }
 
 export function getMidiNumber({ step, accidental }: Pitch): number {
   const naturalSemitones = getItem(MAJOR_SCALE_SEMITONES, getLetterIndex(step));
-  return (getOctave(step) + 1) * SEMITONES_PER_OCTAVE + naturalSemitones + ALTERATIONS[accidental];
+  return (
+    (getOctave(step) + 1) * SEMITONES_PER_OCTAVE + naturalSemitones + getAlteration(accidental)
+  );
 }
 
 /** Returns a small integer that is equal for equally spelled pitches. */
 export function getPitchKey({ step, accidental }: Pitch): number {
-  return step * 3 + ALTERATIONS[accidental];
+  return step * 3 + getAlteration(accidental);
 }
 
 export function isSamePitch(first: Pitch, second: Pitch): boolean {

@@ -1,7 +1,9 @@
+import { MAX_STEP, MIN_STEP } from '../../config/limits';
 import { getItem } from '../collections';
 import { getCantus } from '../exercise/cantus';
 import type { CantusNote, ExerciseSetup, Note, Position, Species } from '../exercise/model';
 import { isTiedFrom } from '../exercise/note';
+import { SPECIES_DEFINITIONS } from '../exercise/species';
 import {
   BEAT_OFFSETS,
   DURATION_TICKS,
@@ -20,6 +22,7 @@ export interface LineContext {
   readonly position: Position;
   /** 1 for a line above the cantus, -1 for a line below. */
   readonly direction: number;
+  readonly allowsTies: boolean;
   readonly mode: Mode;
   readonly cantusNotes: readonly CantusNote[];
   readonly barCount: number;
@@ -34,6 +37,7 @@ export interface AnalyzedNote extends Pitch {
   readonly bar: number;
   /** Ticks from the start of the bar; 0 on the downbeat. */
   readonly offset: number;
+  readonly startTick: number;
   readonly endTick: number;
   readonly duration: Duration;
   /** The last note or rest written before this one, also across a gap. */
@@ -65,7 +69,16 @@ export function createLineContext(setup: ExerciseSetup): LineContext {
   const { species, position } = setup;
   const { mode, notes } = getCantus(setup);
   const direction = position === 'above' ? 1 : -1;
-  return { species, position, direction, mode, cantusNotes: notes, barCount: notes.length };
+  const { allowsTies } = SPECIES_DEFINITIONS[species];
+  return {
+    species,
+    position,
+    direction,
+    allowsTies,
+    mode,
+    cantusNotes: notes,
+    barCount: notes.length,
+  };
 }
 
 /** A consonant quarter on beat 2 that stands between a suspension and its resolution. */
@@ -116,8 +129,8 @@ export function analyzeNote(
   const isTied = isTiedFrom(previous?.source, source);
   const pending = findPendingSuspension(previous, context);
   const isResolution = pending?.bar === bar && pending.step - 1 === step && interval.isConsonant;
-  const lowestStep = lastWritten?.lowestStep ?? Infinity;
-  const highestStep = lastWritten?.highestStep ?? -Infinity;
+  const lowestStep = lastWritten?.lowestStep ?? MAX_STEP;
+  const highestStep = lastWritten?.highestStep ?? MIN_STEP;
 
   return {
     source,
@@ -125,6 +138,7 @@ export function analyzeNote(
     accidental,
     bar,
     offset: startTick % TICKS_PER_BAR,
+    startTick,
     endTick: startTick + DURATION_TICKS[duration],
     duration,
     lastWritten,

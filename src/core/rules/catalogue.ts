@@ -1,5 +1,5 @@
 import { getItem } from '../collections';
-import { ALL_SPECIES, type Species } from '../exercise/model';
+import type { Species } from '../exercise/model';
 import { cadenceApproachRule } from './cadence/cadenceApproach';
 import { cadenceWithoutSuspensionRule } from './cadence/cadenceWithoutSuspension';
 import { finalFifthRule } from './cadence/finalFifth';
@@ -115,12 +115,8 @@ export type Rule = RuleDefinition<RuleId>;
 
 export const RULES: readonly Rule[] = DEFINITIONS;
 
-const RULES_BY_SPECIES = ALL_SPECIES.map((species) =>
-  RULES.filter((rule) => rule.species.includes(species)),
-);
-
 export function listSpeciesRules(species: Species): readonly Rule[] {
-  return getItem(RULES_BY_SPECIES, species - 1);
+  return RULES.filter((rule) => rule.species.includes(species));
 }
 
 export function getRule(ruleId: RuleId): Rule {

@@ -3,8 +3,9 @@ import { createCantus } from '../exercise/cantus';
 import type { Counterpoint, Note } from '../exercise/model';
 import type { Mode } from '../music/mode';
 import { analyzeLine, createLineContext, type AnalyzedNote, type LineContext } from './analysis';
-import { listSpeciesRules, type Rule } from './catalogue';
+import { listSpeciesRules } from './catalogue';
 import type { Finding } from './finding';
+import { createRuleIndex, getSpeciesRuleIndex, type RuleIndex } from './ruleIndex';
 import { findViolations, mergeViolations, type Violation } from './violations';
 import { WORDINGS } from './wording/wordings';
 
@@ -35,10 +36,10 @@ function createFinding(
   };
 }
 
-function checkRules(counterpoint: Counterpoint, rules: readonly Rule[]): Finding[] {
+function checkRules(counterpoint: Counterpoint, ruleIndex: RuleIndex): Finding[] {
   const context = createLineContext(counterpoint);
   const line = analyzeLine(counterpoint.notes, context);
-  const findings = mergeViolations(findViolations(line, context, rules)).map((violation) =>
+  const findings = mergeViolations(findViolations(line, context, ruleIndex)).map((violation) =>
     createFinding(violation, line, context),
   );
   return sortBy(findings, ({ severity, bar }) =>
@@ -48,7 +49,7 @@ function checkRules(counterpoint: Counterpoint, rules: readonly Rule[]): Finding
 
 /** Returns every finding of a complete or partial line: faults, then cautions, each in bar order. */
 export function checkExercise(exercise: Counterpoint): Finding[] {
-  return checkRules(exercise, listSpeciesRules(exercise.species));
+  return checkRules(exercise, getSpeciesRuleIndex(exercise.species));
 }
 
 /** Returns the findings of the melodic rules on a cantus in `mode`, given as whole notes. */
@@ -62,6 +63,6 @@ export function checkCantusMelody(notes: readonly Note[], mode: Mode): Finding[]
       customCantus: createCantus(mode, notes),
       notes,
     },
-    rules,
+    createRuleIndex(rules),
   );
 }

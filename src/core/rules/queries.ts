@@ -1,4 +1,3 @@
-import { SPECIES_DEFINITIONS } from '../exercise/species';
 import { TICKS_PER_BAR } from '../music/duration';
 import { STEPS } from '../music/interval';
 import type { AnalyzedNote, LineContext } from './analysis';
@@ -35,7 +34,9 @@ export function listNotesUpTo(lastNote: AnalyzedNote): AnalyzedNote[] {
 
 /** Returns the signed steps that the cantus moves as the line moves to `note`. */
 export function getCantusMove(note: AnalyzedNote): number {
-  return note.previous ? note.cantusNote.step - note.previous.cantusNote.step : 0;
+  return note.previous && note.offset === 0
+    ? note.cantusNote.step - note.previous.cantusNote.step
+    : 0;
 }
 
 export function isSimilarMotion(note: AnalyzedNote): boolean {
@@ -97,9 +98,6 @@ export function isBoundaryInterval(note: AnalyzedNote, context: LineContext): bo
 export function isStruckDownbeat(note: AnalyzedNote, context: LineContext): boolean {
   if (note.offset > 0 || note.isTied) return false;
   const mayBecomeTied =
-    !note.previous &&
-    note.duration !== 'whole' &&
-    isInnerBar(note, context) &&
-    SPECIES_DEFINITIONS[context.species].allowsTies;
+    !note.previous && note.duration !== 'whole' && isInnerBar(note, context) && context.allowsTies;
   return !mayBecomeTied;
 }

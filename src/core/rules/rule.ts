@@ -9,6 +9,12 @@ export type RuleTopic =
 /** The notes that break a rule, earliest first; undefined when the rule is kept. */
 export type OffendingNotes = readonly AnalyzedNote[] | undefined;
 
+/**
+ * The notes at which a rule is evaluated: on a downbeat; on a downbeat with a perfect interval;
+ * in the first or last bar; after a leap; or on a tied note and the two notes after it.
+ */
+export type RuleTrigger = 'downbeat' | 'perfectDownbeat' | 'outerBar' | 'leap' | 'tie';
+
 export interface RuleDefinition<Id extends string> {
   readonly id: Id;
   readonly topic: RuleTopic;
@@ -23,6 +29,8 @@ export interface RuleDefinition<Id extends string> {
    */
   readonly grouping?: 'passage' | 'line';
   readonly appliesToRests?: true;
+  /** Without a trigger, the rule is evaluated at every note. */
+  readonly trigger?: RuleTrigger;
   /** Looks backward from `note`, the last note that the rule needs. Builds no text. */
   readonly detect: (note: AnalyzedNote, context: LineContext) => OffendingNotes;
 }

@@ -1,7 +1,7 @@
 import { getItem } from '../collections';
 import type { AnalyzedNote, LineContext } from './analysis';
-import { listSpeciesRules, type Rule } from './catalogue';
-import type { OffendingNotes } from './rule';
+import type { Rule } from './catalogue';
+import { getSpeciesRuleIndex } from './ruleIndex';
 
 export interface Violation {
   readonly rule: Rule;
@@ -10,20 +10,26 @@ export interface Violation {
   readonly notes: readonly AnalyzedNote[];
 }
 
-/** Returns the notes with which `note` breaks `rule`, if it does. */
-export function applyRule(rule: Rule, note: AnalyzedNote, context: LineContext): OffendingNotes {
-  return note.source.isRest && !rule.appliesToRests ? undefined : rule.detect(note, context);
+/** Compares by note id, so `anchor` may come from another analysis of the line. */
+export function includesViolation(
+  violations: readonly Violation[],
+  rule: Rule,
+  anchor: AnalyzedNote,
+): boolean {
+  return violations.some(
+    (violation) => violation.rule === rule && violation.anchor.source.id === anchor.source.id,
+  );
 }
 
 export function findViolations(
   analyzedNotes: readonly AnalyzedNote[],
   context: LineContext,
-  rules = listSpeciesRules(context.species),
+  listRules = getSpeciesRuleIndex(context.species),
 ): Violation[] {
   const violations: Violation[] = [];
   for (const anchor of analyzedNotes) {
-    for (const rule of rules) {
-      const notes = applyRule(rule, anchor, context);
+    for (const rule of listRules(anchor, context)) {
+      const notes = rule.detect(anchor, context);
       if (notes) violations.push({ rule, anchor, notes });
     }
   }

@@ -9,6 +9,7 @@ export const cadenceApproachRule = defineRule({
   source: 'method',
   pages: '47–49',
   species: ALL_SPECIES,
+  trigger: 'outerBar',
   detect(note, context) {
     if (!note.previous || !isClosingOctave(note, context)) return undefined;
     return note.move === 1 ? undefined : [note.previous, note];

@@ -8,6 +8,7 @@ export const cadenceWithoutSuspensionRule = defineRule({
   source: 'method',
   pages: '73',
   species: [4, 5],
+  trigger: 'downbeat',
   detect(note, context) {
     if (note.bar !== context.barCount - 1 || note.offset > 0) return undefined;
     return note.interval.isConsonant || isStruckDownbeat(note, context) ? [note] : undefined;

@@ -9,6 +9,7 @@ export const finalFifthRule = defineRule({
   source: 'method',
   pages: '47–48',
   species: ALL_SPECIES,
+  trigger: 'outerBar',
   detect(note, context) {
     return isFinalNote(note, context) && isFifthAbove(note, context) ? [note] : undefined;
   },

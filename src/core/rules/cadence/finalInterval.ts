@@ -9,6 +9,7 @@ export const finalIntervalRule = defineRule({
   source: 'method',
   pages: '48',
   species: ALL_SPECIES,
+  trigger: 'outerBar',
   detect(note, context) {
     return isFinalNote(note, context) && !isBoundaryInterval(note, context) ? [note] : undefined;
   },

@@ -9,6 +9,7 @@ export const leadingToneRule = defineRule({
   source: 'method',
   pages: '47–49',
   species: ALL_SPECIES,
+  trigger: 'outerBar',
   detect(note, context) {
     if (!note.previous || note.move !== 1 || !isClosingOctave(note, context)) return undefined;
     const expectedSemitoneCount = context.mode === 'phrygian' ? 2 : 1;

@@ -9,6 +9,7 @@ export const openingIntervalRule = defineRule({
   source: 'method',
   pages: '47–49',
   species: ALL_SPECIES,
+  trigger: 'outerBar',
   detect(note, context) {
     const isOpeningNote =
       note.bar === 1 && note.isContiguous && !note.previous && !note.lastWritten?.lastWritten;

@@ -9,6 +9,7 @@ export const dissonantDownbeatRule = defineRule({
   source: 'method',
   pages: '45, 56',
   species: ALL_SPECIES,
+  trigger: 'downbeat',
   detect(note, context) {
     return !note.interval.isConsonant && isStruckDownbeat(note, context) ? [note] : undefined;
   },

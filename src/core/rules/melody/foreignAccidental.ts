@@ -1,5 +1,6 @@
 import { ALL_SPECIES } from '../../exercise/model';
-import { isPitchInMode } from '../../music/mode';
+import { findModalAccidental } from '../../music/mode';
+import { getAlteration } from '../../music/pitch';
 import { defineRule } from '../rule';
 
 export const foreignAccidentalRule = defineRule({
@@ -10,8 +11,12 @@ export const foreignAccidentalRule = defineRule({
   pages: '55, 68–69',
   species: ALL_SPECIES,
   detect(note, context) {
-    return note.isTied || isPitchInMode(note, context.mode, context.barCount - note.bar)
-      ? undefined
-      : [note];
+    if (note.isTied || getAlteration(note.accidental) === 0) return undefined;
+    const modalAccidental = findModalAccidental(
+      note.step,
+      context.mode,
+      context.barCount - note.bar,
+    );
+    return note.accidental === modalAccidental ? undefined : [note];
   },
 });

@@ -9,6 +9,7 @@ export const leapOverOctaveRule = defineRule({
   source: 'method',
   pages: '53, 60',
   species: ALL_SPECIES,
+  trigger: 'leap',
   detect(note) {
     return note.previous && Math.abs(note.move) > STEPS.octave ? [note.previous, note] : undefined;
   },

@@ -8,6 +8,7 @@ export const octaveLeapRule = defineRule({
   severity: 'caution',
   source: 'later',
   species: ALL_SPECIES,
+  trigger: 'leap',
   detect(note) {
     return note.previous && Math.abs(note.move) === STEPS.octave
       ? [note.previous, note]

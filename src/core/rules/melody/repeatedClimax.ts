@@ -9,6 +9,7 @@ export const repeatedClimaxRule = defineRule({
   severity: 'caution',
   source: 'later',
   species: ALL_SPECIES,
+  trigger: 'outerBar',
   detect(note, context) {
     if (note.highestStepCount < 2 || !isEndOfCompleteLine(note, context)) return undefined;
     const attacks = listNotesUpTo(note).filter(({ isTied }) => !isTied);

@@ -9,6 +9,7 @@ export const wideLeapRule = defineRule({
   source: 'method',
   pages: '53',
   species: ALL_SPECIES,
+  trigger: 'leap',
   detect(note) {
     const { previous, melodicInterval } = note;
     if (!previous || !melodicInterval) return undefined;

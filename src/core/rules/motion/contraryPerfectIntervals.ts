@@ -8,6 +8,7 @@ export const contraryPerfectIntervalsRule = defineRule({
   severity: 'caution',
   source: 'later',
   species: ALL_SPECIES,
+  trigger: 'perfectDownbeat',
   detect(note) {
     const { perfectClass } = note.interval;
     if (!perfectClass || note.previous?.interval.perfectClass !== perfectClass) return undefined;

@@ -8,6 +8,7 @@ export const downbeatParallelsRule = defineRule({
   source: 'method',
   pages: '57–58',
   species: [2, 4],
+  trigger: 'perfectDownbeat',
   detect(note) {
     const downbeat = findMatchingDownbeat(note);
     if (!downbeat || note.isTied || hasWideMoveBetween(downbeat, note)) return undefined;

@@ -7,6 +7,7 @@ export const downbeatPerfectIntervalsRule = defineRule({
   severity: 'caution',
   source: 'later',
   species: [2, 3, 5],
+  trigger: 'perfectDownbeat',
   detect(note, context) {
     const downbeat = findMatchingDownbeat(note);
     if (!downbeat) return undefined;

@@ -8,6 +8,7 @@ export const hiddenOctavesRule = defineRule({
   severity: 'caution',
   source: 'later',
   species: ALL_SPECIES,
+  trigger: 'perfectDownbeat',
   detect(note) {
     return findHiddenParallels(note, 'octave');
   },

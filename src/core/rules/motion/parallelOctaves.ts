@@ -9,6 +9,7 @@ export const parallelOctavesRule = defineRule({
   source: 'method',
   pages: '49–50',
   species: ALL_SPECIES,
+  trigger: 'perfectDownbeat',
   detect(note) {
     return findParallels(note, 'octave');
   },

@@ -9,6 +9,7 @@ export const floridWithoutShortNotesRule = defineRule({
   source: 'method',
   pages: '76',
   species: [5],
+  trigger: 'outerBar',
   detect(note, context) {
     if (!isEndOfCompleteLine(note, context)) return undefined;
     const hasShortNote = listNotesUpTo(note).some(

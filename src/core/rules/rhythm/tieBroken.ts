@@ -9,6 +9,7 @@ export const tieBrokenRule = defineRule({
   pages: '74',
   species: [4],
   grouping: 'passage',
+  trigger: 'downbeat',
   detect(note, context) {
     if (note.bar === context.barCount || !isStruckDownbeat(note, context)) return undefined;
     const downbeat = getDownbeat(note.previous);

@@ -7,6 +7,7 @@ export const downbeatUnisonRule = defineRule({
   severity: 'caution',
   source: 'later',
   species: [2, 3, 4, 5],
+  trigger: 'perfectDownbeat',
   detect(note, context) {
     return isInnerUnison(note, context) && isStruckDownbeat(note, context) ? [note] : undefined;
   },

@@ -8,6 +8,7 @@ export const excessPerfectIntervalsRule = defineRule({
   source: 'method',
   pages: '45–47',
   species: [1],
+  trigger: 'outerBar',
   detect(note, context) {
     if (!isEndOfCompleteLine(note, context)) return undefined;
     const innerNotes = listNotesUpTo(note).filter((other) => isInnerBar(other, context));

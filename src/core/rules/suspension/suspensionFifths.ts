@@ -7,6 +7,7 @@ export const suspensionFifthsRule = defineRule({
   severity: 'caution',
   source: 'later',
   species: [4, 5],
+  trigger: 'tie',
   detect(note) {
     return findDelayedParallels(note, 'fifth');
   },

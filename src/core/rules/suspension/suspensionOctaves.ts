@@ -8,6 +8,7 @@ export const suspensionOctavesRule = defineRule({
   source: 'method',
   pages: '71',
   species: [4, 5],
+  trigger: 'tie',
   detect(note) {
     const suspension = note.resolvedSuspension;
     return suspension && !isSeventhBelow(suspension)

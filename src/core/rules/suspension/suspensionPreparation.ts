@@ -8,6 +8,7 @@ export const suspensionPreparationRule = defineRule({
   source: 'method',
   pages: '69',
   species: [4, 5],
+  trigger: 'tie',
   detect(note) {
     return note.isTied && note.previous && isOffbeatDissonance(note.previous)
       ? [note.previous, note]

@@ -8,6 +8,7 @@ export const suspensionResolutionRule = defineRule({
   source: 'method',
   pages: '70, 73',
   species: [4, 5],
+  trigger: 'tie',
   detect(note, context) {
     const suspension = findPendingSuspension(note.previous, context);
     if (!suspension || note.resolvedSuspension || isOrnament(note, context)) return undefined;

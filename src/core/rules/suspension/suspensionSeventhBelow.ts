@@ -8,6 +8,7 @@ export const suspensionSeventhBelowRule = defineRule({
   source: 'method',
   pages: '72',
   species: [4, 5],
+  trigger: 'tie',
   detect(note) {
     const suspension = note.resolvedSuspension;
     return suspension && isSeventhBelow(suspension) ? [suspension, note] : undefined;

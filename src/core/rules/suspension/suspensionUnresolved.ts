@@ -7,6 +7,7 @@ export const suspensionUnresolvedRule = defineRule({
   source: 'method',
   pages: '70',
   species: [4, 5],
+  trigger: 'tie',
   detect(note) {
     return note.isSuspension && !note.isFollowed ? [note] : undefined;
   },

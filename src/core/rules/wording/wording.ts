@@ -1,4 +1,4 @@
-import { formatBeat } from '../../music/duration';
+import { formatBarRange, formatBeat } from '../../music/duration';
 import { formatInterval, formatIntervalToCantus, getInterval } from '../../music/interval';
 import { formatPitch, type Pitch } from '../../music/pitch';
 import type { AnalyzedNote, LineContext } from '../analysis';
@@ -40,9 +40,8 @@ export function formatHarmony(note: AnalyzedNote): string {
   return formatIntervalToCantus(note, note.cantusNote);
 }
 
-/** Returns "bar 3" or "bars 3–5". */
 export function formatBars({ first, last }: WordingInput): string {
-  return first.bar === last.bar ? `bar ${first.bar}` : `bars ${first.bar}–${last.bar}`;
+  return formatBarRange(first.bar, last.bar);
 }
 
 /** Returns "from A4 to C5". */
