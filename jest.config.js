@@ -23,7 +23,7 @@ module.exports = {
       testMatch: ['<rootDir>/src/{config,core}/**/*.test.ts'],
       testPathIgnorePatterns: ['/src/core/device/'],
       // Global lookups in Jest's sandbox would dominate the solver's running time.
-      sandboxInjectedGlobals: ['Math', 'Infinity', 'undefined'],
+      sandboxInjectedGlobals: ['Math', 'Infinity'],
       transformIgnorePatterns,
     },
     {
