@@ -1,5 +1,8 @@
 import { getItem } from './collections';
 
+/** What a decoder puts in place of bytes that are not valid in its encoding. */
+export const REPLACEMENT_CHARACTER = '\ufffd';
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
