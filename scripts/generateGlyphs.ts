@@ -9,7 +9,7 @@ const OUTPUT_PATH = 'src/core/engraving/glyphs.json';
 
 /** SMuFL fixes one em at four staff spaces. */
 const MUSIC_EM_SIZE = 4;
-const DIGIT_EM_SIZE = 0.95;
+const DIGIT_EM_SIZE = 1.05;
 
 const CODE_POINTS = {
   gClef: 0xe050,

@@ -36,11 +36,11 @@ export const MARK_PADDING = 0.42;
 export const MARK_STROKE_WIDTH = 0.1;
 export const CAUTION_DASH = [0.28, 0.22];
 
-export const FIGURE_RING_RADIUS = 0.66;
+export const FIGURE_RING_RADIUS = 0.7;
 export const FIGURE_RING_STROKE_WIDTH = 0.07;
 export const FIGURE_ROW_HEIGHT = 1.5;
 export const BAR_NUMBER_ROW_HEIGHT = 1.1;
-export const BAR_NUMBER_CENTER = { x: 0.6, y: 1 };
+export const BAR_NUMBER_CENTER = { x: 0.65, y: 0.8 };
 
 export const TIE = {
   insetX: 0.5,
@@ -51,7 +51,7 @@ export const TIE = {
 };
 
 /** Room kept beyond the centre of the outermost note, and around a staff of notes with stems. */
-export const NOTE_CLEARANCE = { editing: 0.8, reading: 1.5, cantus: 0.9 };
+export const NOTE_CLEARANCE = { editing: 0.8, reading: 1.8, cantus: 0.9 };
 export const STEM_CLEARANCE = 3.9;
 export const STAFF_CLEARANCE = 2.6;
 export const SYSTEM_MARGIN = 0.5;

@@ -22,3 +22,8 @@ export function formatList(items: readonly string[], conjunction: 'and' | 'or'):
 export function addArticle(noun: string): string {
   return `${/^[aeio]/i.test(noun) ? 'an' : 'a'} ${noun}`;
 }
+
+/** Replaces control characters, lone surrogates and non-characters, which XML cannot hold. */
+export function replaceUnprintable(text: string): string {
+  return text.replace(/[\p{Cc}\p{Cs}\ufffe\uffff]/gu, ' ');
+}

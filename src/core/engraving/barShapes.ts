@@ -3,6 +3,7 @@ import {
   FIGURE_RING_RADIUS,
   FIGURE_RING_STROKE_WIDTH,
   TIE,
+  TIME_SIGNATURE_X,
 } from '../../config/engraving';
 import { SEVERITY_TEXT_COLORS, type ColorName } from '../../config/theme';
 import { getItem } from '../collections';
@@ -11,7 +12,14 @@ import { getInterval, getIntervalFigure } from '../music/interval';
 import type { BarSpacing } from './barSpacing';
 import { createMark, createNoteBody, type PositionedNote } from './noteShapes';
 import { convertCantusNote, type Score } from './score';
-import { createNumber, createVerticalLine, METRICS, type Shape } from './shapes';
+import {
+  createGlyph,
+  createNumber,
+  createVerticalLine,
+  GLYPHS,
+  METRICS,
+  type Shape,
+} from './shapes';
 import { getStepY, STAFF_HALF_HEIGHT, type Staff, type Staves } from './staves';
 import { createStems } from './stemShapes';
 import { createTie } from './tieShape';
@@ -49,6 +57,12 @@ function createClosingBarlines(width: number, isFinal: boolean, staves: Staves):
     createBarline(width - thick - barlineSeparation - thin, staves, thin, 'text'),
     createBarline(width - thick, staves, thick, 'text'),
   ];
+}
+
+function createTimeSignatures({ staffs }: Staves): Shape[] {
+  return staffs.map(({ middleY }) =>
+    createGlyph(GLYPHS.timeSigCutCommon, { x: TIME_SIGNATURE_X, y: middleY }, 'text'),
+  );
 }
 
 /** A tie belongs to the bar in which it starts, and reaches into the next one. */
@@ -141,6 +155,7 @@ export function createBarShapes(
     ...createStems(notes, lineStaff),
     ...createTies(content, lineStaff),
   ];
+  if (bar === 1) shapes.push(...createTimeSignatures(staves));
   const cantusNote = score.cantus?.notes[bar - 1];
   if (!cantusNote || !cantusStaff) return shapes;
   shapes.push(

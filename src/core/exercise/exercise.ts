@@ -8,7 +8,7 @@ import { updateOpeningRest } from './openingRest';
 import { formatSpecies, SPECIES_DEFINITIONS } from './species';
 
 /** Returns "Second species, Dorian, above". */
-export function formatDefaultTitle(setup: ExerciseSetup): string {
+export function formatDescription(setup: ExerciseSetup): string {
   return `${formatSpecies(setup.species)}, ${formatMode(getCantus(setup).mode)}, ${setup.position}`;
 }
 

@@ -30,11 +30,11 @@ export function isLineComplete(line: Line): boolean {
   return findGaps(line).length === 0;
 }
 
-export function countCompleteBars(line: Line): number {
-  const incompleteBars = findGaps(line).flatMap(({ startTick, endTick }) =>
+export function listIncompleteBars(line: Line): number[] {
+  const bars = findGaps(line).flatMap(({ startTick, endTick }) =>
     createRange(getOnset(startTick).bar, getOnset(endTick - 1).bar),
   );
-  return line.barCount - new Set(incompleteBars).size;
+  return [...new Set(bars)];
 }
 
 /** Returns the first empty tick at or after `fromTick`, wrapping around to the start. */

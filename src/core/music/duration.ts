@@ -70,3 +70,9 @@ export function formatOnset({ bar, beat }: Onset): string {
 export function formatBarRange(firstBar: number, lastBar: number): string {
   return firstBar === lastBar ? `bar ${firstBar}` : `bars ${firstBar}–${lastBar}`;
 }
+
+/** Returns "bar 3" or "bars 1, 4, 8". */
+export function formatBarList(bars: readonly number[]): string {
+  const distinctBars = [...new Set(bars)];
+  return `${distinctBars.length === 1 ? 'bar' : 'bars'} ${distinctBars.join(', ')}`;
+}

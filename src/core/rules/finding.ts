@@ -1,3 +1,5 @@
+import { getItem, groupBy, sortBy } from '../collections';
+import { formatCount } from '../text';
 import type { Rule, RuleId } from './catalogue';
 import type { RuleSource, Severity } from './rule';
 
@@ -36,4 +38,28 @@ export function filterFindings(
 
 export function countFindings(findings: readonly Finding[], severity: Severity): number {
   return findings.filter((finding) => finding.severity === severity).length;
+}
+
+/** Returns "1 fault, 3 cautions". */
+export function formatFindingCounts(findings: readonly Finding[]): string {
+  return `${formatCount(countFindings(findings, 'fault'), 'fault')}, ${formatCount(countFindings(findings, 'caution'), 'caution')}`;
+}
+
+/** Returns the severity to mark on each note, by note id. A fault outranks a caution. */
+export function collectMarks(findings: readonly Finding[]): Map<string, Severity> {
+  const marks = new Map<string, Severity>();
+  for (const { noteIds, severity } of findings) {
+    for (const noteId of noteIds) {
+      if (marks.get(noteId) !== 'fault') marks.set(noteId, severity);
+    }
+  }
+  return marks;
+}
+
+/** Returns the rows of a findings list: each fault, then the cautions of each rule, Method first. */
+export function groupFindings(findings: readonly Finding[]): Finding[][] {
+  const groups = groupBy(findings, ({ severity, id, ruleId }) =>
+    severity === 'fault' ? id : ruleId,
+  );
+  return sortBy([...groups.values()], (group) => Number(getItem(group, 0).source === 'later'));
 }

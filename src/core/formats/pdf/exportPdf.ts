@@ -1,0 +1,51 @@
+import * as fontkit from '@cantoo/fontkit';
+import { PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
+
+import { APP_NAME } from '../../../config/app';
+import { FONTS, type FontName } from '../../../config/theme';
+import { formatDescription } from '../../exercise/exercise';
+import type { Exercise } from '../../exercise/model';
+import type { Finding } from '../../rules/finding';
+import type { FontLoader } from '../../services';
+import { replaceUnprintable } from '../../text';
+import { writeFindings, writeHeader, writeScore } from './pdfSections';
+import { INLINE_SIGNS, PdfWriter } from './PdfWriter';
+
+export interface PdfOptions {
+  /** When given, the findings are marked on the score and listed after it. */
+  readonly findings?: readonly Finding[];
+  readonly showFigures?: boolean;
+}
+
+function canDrawText(text: string, font: PDFFont): boolean {
+  const codePoints = new Set<number | undefined>(font.getCharacterSet());
+  return [...text].every(
+    (character) => INLINE_SIGNS.has(character) || codePoints.has(character.codePointAt(0)),
+  );
+}
+
+export async function exportPdf(
+  exercise: Exercise,
+  loadFontBytes: FontLoader,
+  { findings, showFigures = true }: PdfOptions = {},
+): Promise<Uint8Array> {
+  const pdf = await PDFDocument.create();
+  pdf.registerFontkit(fontkit);
+  pdf.setTitle(exercise.title);
+  pdf.setCreator(APP_NAME);
+  const embedFont = async (name: FontName) =>
+    pdf.embedFont(await loadFontBytes(name), { subset: true });
+  const fonts = { serif: await embedFont(FONTS.serifSemiBold), sans: await embedFont(FONTS.sans) };
+
+  const writer = new PdfWriter(pdf);
+  const title = replaceUnprintable(exercise.title).normalize('NFC');
+  writeHeader(
+    writer,
+    fonts,
+    exercise,
+    canDrawText(title, fonts.serif) ? title : formatDescription(exercise),
+  );
+  writeScore(writer, fonts, exercise, findings ?? [], showFigures);
+  if (findings) writeFindings(writer, fonts, findings);
+  return pdf.save({ objectsPerTick: Infinity });
+}
