@@ -1,5 +1,6 @@
 // Extracts the outlines and metrics that the engraver needs into src/core/engraving/glyphs.json.
 // All values are in staff spaces, with y pointing down.
+import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { create as createFont, type Font } from '@cantoo/fontkit';
@@ -52,6 +53,7 @@ const SVG_COMMANDS = {
 function extractGlyph(font: Font, codePoint: number, emSize: number) {
   const scale = emSize / font.unitsPerEm;
   const glyph = font.glyphForCodePoint(codePoint);
+  assert(glyph, `font has no glyph for codePoint ${codePoint}`);
   const outline = glyph.path.scale(scale, -scale);
   return {
     path: outline.commands

@@ -7,6 +7,7 @@ export const APP_VERSION = packageJson.version;
 /** The cambiata in diamond noteheads, as SVG path data on a square of `size`. */
 export const APP_MARK = {
   size: 120,
+  cornerRadius: 28,
   staffPath: 'M18 40H102M18 60H102M18 80H102',
   staffStrokeWidth: 1.6,
   staffOpacity: 0.3,

@@ -15,16 +15,26 @@ export const DRAG_ACTIVATION_DISTANCE = 6;
 export const SCROLL_ACTIVATION_DISTANCE = 10;
 
 /** Points kept between a revealed slot and the edge of the visible score. */
-export const REVEAL_MARGIN = 64;
+export const REVEAL_MARGIN = 28;
+export const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** In staff spaces. */
 export const CURSOR_SIZE = { width: 2.3, height: 5.6 };
-export const SELECTION_RADIUS = 1.45;
+export const SELECTION_PADDING = 0.28;
+export const STAFF_LABEL_OFFSET = { x: 0, y: 4.1 };
 export const RELATION_THICKNESS = 0.38;
 export const PREVIEW_NOTE_HALF_WIDTH = 2.6;
 
 /** In points. `rise` lifts the label clear of a fingertip. */
 export const PREVIEW_LABEL = { width: 190, rise: 76 };
 
-export const ACCIDENTAL_KEYS = { '-': 'flat', '=': 'sharp', '0': 'natural' } as const;
+/** In points: the width of the element that stands for a slot in a screen reader. */
+export const SLOT_ELEMENT_WIDTH = 24;
+
+export const COMMAND_KEYS = {
+  '-': 'flat',
+  '=': 'sharp',
+  '0': 'natural',
+  Backspace: 'delete',
+} as const;
 export const DURATION_KEYS = { '1': 'whole', '2': 'half', '4': 'quarter', '8': 'eighth' } as const;

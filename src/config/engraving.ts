@@ -24,6 +24,9 @@ export const TIME_SIGNATURE_X = 0.3;
 export const TIME_SIGNATURE_WIDTH = 2.1;
 export const FINAL_BARLINE_WIDTH = 0.8;
 
+/** Lighter than Bravura's barline, which looks heavy at the editor's large staff size. */
+export const INNER_BARLINE_THICKNESS = 0.1;
+
 export const STEM_LENGTH = 3.5;
 export const MIN_BEAMED_STEM_LENGTH = 3;
 export const MAX_BEAM_RISE = 0.5;

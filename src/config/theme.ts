@@ -81,7 +81,8 @@ export const TEXT_STYLES = {
 export const SPACING = { tiny: 4, small: 8, medium: 12, gutter: 16, large: 24, huge: 32 };
 export const RADII = { card: 16, control: 12, inner: 9, sheet: 24, pill: 999 };
 export const BORDER_WIDTH = 1;
-export const ICON_SIZES = { small: 14, medium: 18, large: 22 };
+export const SEGMENT_INSET = 3;
+export const ICON_SIZES = { small: 14, medium: 18, large: 22, huge: 32 };
 export const OPACITIES = {
   pressed: 0.6,
   disabled: 0.35,
@@ -89,6 +90,8 @@ export const OPACITIES = {
   previewNote: 0.6,
   relation: 0.3,
   highlight: 0.14,
+  markFill: 0.7,
+  track: 0.28,
 };
 
 export const TOUCH_TARGET_SIZE = 44;

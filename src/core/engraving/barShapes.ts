@@ -2,6 +2,7 @@ import {
   BAR_NUMBER_CENTER,
   FIGURE_RING_RADIUS,
   FIGURE_RING_STROKE_WIDTH,
+  INNER_BARLINE_THICKNESS,
   TIE,
   TIME_SIGNATURE_X,
 } from '../../config/engraving';
@@ -38,7 +39,7 @@ const OPEN_TIE_MARGIN = 0.15;
 export function createBarline(
   x: number,
   { staffs }: Staves,
-  thickness = METRICS.thinBarlineThickness,
+  thickness = INNER_BARLINE_THICKNESS,
   color: ColorName = 'staffLine',
 ): Shape {
   const overhang = STAFF_HALF_HEIGHT + METRICS.staffLineThickness / 2;
@@ -52,7 +53,7 @@ export function createBarline(
 
 function createClosingBarlines(width: number, isFinal: boolean, staves: Staves): Shape[] {
   const { thinBarlineThickness: thin, thickBarlineThickness: thick, barlineSeparation } = METRICS;
-  if (!isFinal) return [createBarline(width - thin, staves)];
+  if (!isFinal) return [createBarline(width - INNER_BARLINE_THICKNESS, staves)];
   return [
     createBarline(width - thick - barlineSeparation - thin, staves, thin, 'text'),
     createBarline(width - thick, staves, thick, 'text'),

@@ -44,7 +44,7 @@ export function createCantusReference(cantus: Cantus): CantusReference {
 }
 
 /** Returns each distinct custom cantus of `setups`, in order of first use. */
-export function listCustomCantusFirmi(setups: readonly ExerciseSetup[]): Cantus[] {
+export function listCustomCantusFirmi(setups: readonly CantusReference[]): Cantus[] {
   const cantusFirmi = setups.filter(({ cantusId }) => cantusId === 'custom').map(getCantus);
   return [...groupBy(cantusFirmi, formatCantus).values()].map((group) => getItem(group, 0));
 }

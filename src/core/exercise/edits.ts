@@ -11,9 +11,9 @@ import {
 import { isSamePitch, type Accidental } from '../music/pitch';
 import { capitalizeText } from '../text';
 import type { Line, Note, Species } from './model';
-import { canTie, createNote, type NoteFields } from './note';
+import { createNote, type NoteFields } from './note';
 import { getFirstWritableTick, updateOpeningRest } from './openingRest';
-import { spellStep, updateTies } from './ties';
+import { findTieEnd, spellStep, updateTies } from './ties';
 
 /** One change to a line. An omitted `accidental` is chosen by `spellStep`. */
 export type Edit =
@@ -102,12 +102,8 @@ function setPitch(line: Line, note: Note, edit: Extract<Edit, { type: 'setPitch'
   return acceptEdit(replaceNote(line.notes, editedNote), line.species, editedNote);
 }
 
-/** Toggles the tie into `note` or, where none is possible, the tie out of it. */
 function toggleTie({ notes }: Line, note: Note): EditResult {
-  const index = notes.indexOf(note);
-  const tieEnd = notes
-    .slice(index, index + 2)
-    .find((candidate, distance) => canTie(notes[index + distance - 1], candidate));
+  const tieEnd = findTieEnd(notes, note);
   if (!tieEnd) return refuseEdit('A tie joins two neighbouring notes of the same pitch.');
   const editedNote = copyNote(tieEnd, { tiedFromPrevious: !tieEnd.tiedFromPrevious });
   return { status: 'applied', notes: replaceNote(notes, editedNote), editedNote };

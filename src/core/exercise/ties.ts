@@ -34,3 +34,11 @@ export function spellStep(line: Line, tick: number, step: number): Pitch {
   const soundingNote = canBeTied ? findNoteAt(line.notes, tick - 1) : undefined;
   return { step, accidental: soundingNote?.step === step ? soundingNote.accidental : 'none' };
 }
+
+/** Returns the second note of the tie that `note` can have: into it or, failing that, out of it. */
+export function findTieEnd(notes: readonly Note[], note: Note): Note | undefined {
+  const index = notes.indexOf(note);
+  if (canTie(notes[index - 1], note)) return note;
+  const next = notes[index + 1];
+  return next && canTie(note, next) ? next : undefined;
+}

@@ -1,4 +1,4 @@
-import { ACCIDENTAL_KEYS, DURATION_KEYS } from '../../config/editor';
+import { COMMAND_KEYS, DURATION_KEYS } from '../../config/editor';
 import { clampStep } from '../engraving/hitTest';
 import type { AccidentalSign } from '../engraving/notateLine';
 import type { Score } from '../engraving/score';
@@ -44,22 +44,28 @@ export function createSlotEdit({ tick, note }: Slot, step: number, duration: Dur
   };
 }
 
-export function createStepEdit(score: Score, note: Note, stepCount: number): Edit {
-  return createSlotEdit(
-    { tick: getStartTick(note), note },
-    clampStep(getLineRange(score), note.step + stepCount),
-    note.duration,
-  );
-}
+/** What a button, a key or a screen reader can do to a written note. */
+export type NoteCommand = AccidentalSign | 'increment' | 'decrement' | 'delete' | 'toggleTie';
 
-/** A natural only cancels a flat or sharp: the engraver decides where its sign is needed. */
-export function createAccidentalEdit(note: Note, sign: AccidentalSign): Edit {
-  return {
-    type: 'setPitch',
-    noteId: note.id,
-    step: note.step,
-    accidental: sign === 'natural' ? 'none' : sign,
-  };
+export function createCommandEdit(command: NoteCommand, score: Score, note: Note): Edit {
+  switch (command) {
+    case 'delete':
+    case 'toggleTie':
+      return { type: command, noteId: note.id };
+    case 'increment':
+    case 'decrement': {
+      const step = clampStep(getLineRange(score), note.step + (command === 'increment' ? 1 : -1));
+      return createSlotEdit({ tick: getStartTick(note), note }, step, note.duration);
+    }
+    default:
+      // A natural only cancels a flat or sharp: the engraver decides where its sign is needed.
+      return {
+        type: 'setPitch',
+        noteId: note.id,
+        step: note.step,
+        accidental: command === 'natural' ? 'none' : command,
+      };
+  }
 }
 
 /** Returns the note that `createSlotEdit` would produce, for preview. */
@@ -89,8 +95,8 @@ export function createKeyEdit(
   key: string,
   { score, selectedNote, cursorTick, inputDuration }: InputContext,
 ): Edit | undefined {
-  const sign = new Map(Object.entries(ACCIDENTAL_KEYS)).get(key);
-  if (sign) return selectedNote && createAccidentalEdit(selectedNote, sign);
+  const command = new Map(Object.entries(COMMAND_KEYS)).get(key);
+  if (command) return selectedNote && createCommandEdit(command, score, selectedNote);
   if (!/^[a-g]$/i.test(key) || cursorTick === undefined) return undefined;
   return {
     type: 'write',

@@ -14,6 +14,7 @@ export interface Assessment {
   readonly cautionCount: number;
   readonly barCount: number;
   readonly completeBarCount: number;
+  readonly isEmpty: boolean;
   readonly isComplete: boolean;
   readonly hasGeneratedNotes: boolean;
   /** What the exercise counts for in the course. */
@@ -35,6 +36,7 @@ function computeAssessment(exercise: Counterpoint, showLater: boolean): Assessme
     cautionCount: findings.length - faultCount,
     barCount: line.barCount,
     completeBarCount,
+    isEmpty: getSoundingNotes(line.notes).length === 0,
     isComplete,
     hasGeneratedNotes,
     progress: isPassed ? passedProgress : 'started',

@@ -24,6 +24,11 @@ export function isCellDone({ progress }: CourseCell): boolean {
   return progress === 'noFaults' || progress === 'flawless';
 }
 
+/** Returns "15 of 60". */
+export function formatCourseProgress(cells: readonly CourseCell[]): string {
+  return `${cells.filter(isCellDone).length} of ${cells.length}`;
+}
+
 /** Derives the 60 cells, in Fux's order, from `exercises`, which must be newest first. */
 export function deriveCourse(exercises: readonly Exercise[], showLater: boolean): CourseCell[] {
   const attemptsByKey = groupBy(exercises, getSetupKey);

@@ -40,6 +40,7 @@ export class AudioEngine {
   private readonly samples: SampleCache;
   private counterpoint: Counterpoint | undefined;
   private positionTick = 0;
+  private cuedBar: number | undefined;
   private graph: AudioGraph | undefined;
   private scheduler: Scheduler | undefined;
   /** The latest request. An earlier one that is still awaiting the context must not start. */
@@ -69,11 +70,17 @@ export class AudioEngine {
     this.counterpoint = counterpoint;
   }
 
-  /** Plays from `fromBar`, or else from where playback was paused, or else from the start. */
-  startPlayback(fromBar?: number): void {
+  /** Makes the next start or step go from `bar`. Ignored while the transport runs. */
+  cueBar(bar: number | undefined): void {
+    if (!this.isRunning) this.cuedBar = bar;
+  }
+
+  /** Plays from the cued bar, or else from where playback was paused, or else from the start. */
+  startPlayback(): void {
     const { counterpoint } = this;
     if (!counterpoint) return;
-    if (fromBar !== undefined) this.positionTick = getBarStartTick(fromBar);
+    if (this.cuedBar) this.positionTick = getBarStartTick(this.cuedBar);
+    this.cuedBar = undefined;
     this.updateState({ status: 'loading', excerptId: undefined, excerptBar: undefined });
     void this.runSchedule({
       startTick: this.positionTick,
@@ -107,6 +114,7 @@ export class AudioEngine {
   stopPlayback(): void {
     this.cancelSchedule();
     this.positionTick = 0;
+    this.cuedBar = undefined;
     this.updateState({
       status: 'stopped',
       bar: undefined,
@@ -127,10 +135,11 @@ export class AudioEngine {
   stepBar(direction: 1 | -1): void {
     if (!this.counterpoint) return;
     const bar = clampNumber(
-      (this.state.bar ?? 0) + direction,
+      (this.cuedBar ?? this.state.bar ?? 0) + direction,
       1,
       getLine(this.counterpoint).barCount,
     );
+    this.cuedBar = undefined;
     this.positionTick = getBarStartTick(bar);
     this.updateState({ bar, status: this.isRunning ? this.state.status : 'paused' });
     if (this.isRunning) this.startPlayback();

@@ -1,7 +1,9 @@
+import { createCantus } from '../exercise/cantus';
 import { applyEdit } from '../exercise/edits';
 import { getLine, type TickRange } from '../exercise/line';
 import type { Counterpoint } from '../exercise/model';
 import { getBarStartTick, getEndTick, TICKS_PER_BAR } from '../music/duration';
+import type { Pitch } from '../music/pitch';
 import type { Finding } from '../rules/finding';
 import type { Fix } from '../solver/findFix';
 import type { Hint } from '../solver/suggestHint';
@@ -47,5 +49,16 @@ export function createHintPassage(counterpoint: Counterpoint, hint: Hint): Passa
   return {
     ...createPassage({ ...counterpoint, notes }, hint.note.bar - 1),
     endTick: getEndTick(hint.note),
+  };
+}
+
+/** Returns one bar in which the cantus sounds `pitch` alone. */
+export function createSinglePitchCounterpoint(pitch: Pitch): Counterpoint {
+  return {
+    species: 1,
+    position: 'above',
+    cantusId: 'custom',
+    customCantus: createCantus('ionian', [pitch]),
+    notes: [],
   };
 }

@@ -1,4 +1,5 @@
 import { COMPLETION_TIMEOUT_MS, TIME_SLICE_MS } from '../../config/solver';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { SearchTask } from './searchNode';
 
 export function runTask<Result>(task: SearchTask<Result>): Result {
@@ -32,8 +33,7 @@ export async function runTaskInSlices<Result>(
       if (step.done) return step.value;
     } while (Date.now() < sliceEnd);
     onYield?.();
-    // setImmediate is a microtask in React Native and would not let a frame through.
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return { status: 'cancelled' };
 }

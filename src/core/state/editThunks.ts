@@ -3,11 +3,18 @@ import { applyEdits, type Edit } from '../exercise/edits';
 import { getLine } from '../exercise/line';
 import { locateChange } from '../exercise/locateChange';
 import type { Exercise, Note } from '../exercise/model';
-import { createKeyEdit, findKeyDuration } from '../input/noteInput';
-import { getBarStartTick, getEndTick, getStartTick } from '../music/duration';
+import { findNoteAt } from '../exercise/note';
+import {
+  createCommandEdit,
+  createKeyEdit,
+  findKeyDuration,
+  type NoteCommand,
+} from '../input/noteInput';
+import { getEndTick, getStartTick } from '../music/duration';
 import {
   selectCursorTick,
   selectExpandedFinding,
+  selectFix,
   selectHistoryTarget,
   selectOpenExercise,
   selectSelectedNote,
@@ -15,7 +22,7 @@ import {
 import { editorActions } from './editorSlice';
 import { validateExercise } from './findingThunks';
 import { selectExercise, selectSettings } from './librarySelectors';
-import { updateExercise } from './libraryThunks';
+import { flushSaves, updateExercise } from './libraryThunks';
 import type { AppThunk } from './rootState';
 
 /** Opens `exerciseId` in the editor. Reopening the open exercise keeps its history. */
@@ -25,25 +32,34 @@ export function openEditor(exerciseId: string): AppThunk {
     if (!exercise || getState().editor.exerciseId === exerciseId) return;
     dispatch(editorActions.openExercise(exercise));
     dispatch(validateExercise());
-    const fault = selectExpandedFinding(getState());
-    dispatch(
-      editorActions.revealTick(
-        fault ? getBarStartTick(fault.bar) : (selectCursorTick(getState()) ?? 0),
-      ),
-    );
+    // Opens at the first fault, or else where the student stopped writing.
+    const cursorTick = selectCursorTick(getState()) ?? 0;
+    const faultNoteId = selectExpandedFinding(getState())?.noteIds.at(-1);
+    const faultNote = exercise.notes.find(({ id }) => id === faultNoteId);
+    const note = faultNote ?? findNoteAt(exercise.notes, cursorTick - 1);
+    dispatch(editorActions.setFocus({ selectedNoteId: note?.id, cursorStartTick: cursorTick }));
+    dispatch(editorActions.revealTick(faultNote ? getStartTick(faultNote) : cursorTick));
+  };
+}
+
+/** Cancels a running search and saves at once. */
+export function leaveEditor(): AppThunk {
+  return (dispatch) => {
+    dispatch(editorActions.setAssistance(undefined));
+    void dispatch(flushSaves());
   };
 }
 
 /** Replaces the notes of `exercise`, and moves the selection and the cursor to the change. */
 function applyNotes(exercise: Exercise, notes: readonly Note[], editedNote?: Note): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { audioEngine }) => {
+    audioEngine.cueBar(undefined);
     const { tick, note } = locateChange(exercise.notes, notes, editedNote);
     dispatch(updateExercise(exercise, { notes }));
     dispatch(
       editorActions.setFocus({
         selectedNoteId: note?.id,
         cursorStartTick: tick,
-        playbackStartBar: undefined,
       }),
     );
     // The score follows the cursor only while the student writes on; it never jumps to a far gap.
@@ -83,6 +99,23 @@ export function editLine(...edits: Edit[]): AppThunk {
   };
 }
 
+export function runNoteCommand(command: NoteCommand): AppThunk {
+  return (dispatch, getState) => {
+    const exercise = selectOpenExercise(getState());
+    const note = selectSelectedNote(getState());
+    if (exercise && note)
+      dispatch(editLine(createCommandEdit(command, createScore(exercise), note)));
+  };
+}
+
+/** Applies the fix of the expanded finding, validating first in case an edit has outdated it. */
+export function applyFix(): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(validateExercise());
+    dispatch(editLine(...(selectFix(getState())?.edits ?? [])));
+  };
+}
+
 export function travelHistory(direction: 'undo' | 'redo'): AppThunk {
   return (dispatch, getState) => {
     const exercise = selectOpenExercise(getState());
@@ -94,13 +127,13 @@ export function travelHistory(direction: 'undo' | 'redo'): AppThunk {
 }
 
 export function handleEditorKey(key: string): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { audioEngine }) => {
     const state = getState();
     const exercise = selectOpenExercise(state);
     if (!exercise) return;
     const duration = findKeyDuration(key);
     if (duration && exercise.species === 5) dispatch(editorActions.setInputDuration(duration));
-    if (key === ' ') dispatch(togglePlayback());
+    if (key === ' ') audioEngine.togglePlayback();
     const edit = createKeyEdit(key, {
       score: createScore(exercise),
       selectedNote: selectSelectedNote(state),
@@ -108,14 +141,5 @@ export function handleEditorKey(key: string): AppThunk {
       inputDuration: state.editor.inputDuration,
     });
     if (edit) dispatch(editLine(edit));
-  };
-}
-
-/** Pauses or resumes. A note that the student tapped since the last Play sets the starting bar. */
-export function togglePlayback(): AppThunk {
-  return (dispatch, getState, { audioEngine }) => {
-    if (audioEngine.isRunning) return audioEngine.pausePlayback();
-    audioEngine.startPlayback(getState().editor.playbackStartBar);
-    dispatch(editorActions.clearPlaybackStartBar());
   };
 }

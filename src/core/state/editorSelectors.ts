@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { findNextEmptyTick, getLine } from '../exercise/line';
 import type { Note } from '../exercise/model';
 import { getFirstWritableTick } from '../exercise/openingRest';
+import { findTieEnd } from '../exercise/ties';
 import { assessExercise, type Assessment } from '../learning/assessment';
 import type { Finding } from '../rules/finding';
 import { findFix } from '../solver/findFix';
@@ -14,7 +15,7 @@ const NO_FINDINGS: readonly Finding[] = [];
 export const selectOpenExercise = (state: RootState) =>
   selectExercise(state, state.editor.exerciseId);
 export const selectAssistance = (state: RootState) => state.editor.assistance;
-const selectValidatedExercise = (state: RootState) => state.editor.validatedExercise;
+export const selectValidatedExercise = (state: RootState) => state.editor.validatedExercise;
 
 export function selectAssessment(state: RootState): Assessment | undefined {
   const exercise = selectValidatedExercise(state);
@@ -33,12 +34,16 @@ export const selectFix = createSelector(
   (exercise, finding) => exercise && finding && findFix(exercise, finding),
 );
 
-/** False between an edit and its validation, when `selectFix` describes the line before the edit. */
-export const selectIsValidated = (state: RootState) =>
-  selectValidatedExercise(state)?.notes === selectOpenExercise(state)?.notes;
-
 export function selectSelectedNote(state: RootState): Note | undefined {
   return selectOpenExercise(state)?.notes.find(({ id }) => id === state.editor.selectedNoteId);
+}
+
+export function selectIsSelectedNoteTied(state: RootState): boolean {
+  const note = selectSelectedNote(state);
+  return (
+    note !== undefined &&
+    findTieEnd(selectOpenExercise(state)?.notes ?? [], note)?.tiedFromPrevious === true
+  );
 }
 
 /** Undefined when the line is complete. */

@@ -33,8 +33,6 @@ export interface Focus {
   readonly selectedNoteId: string | undefined;
   /** The cursor is the first empty slot from this tick on. */
   readonly cursorStartTick: number;
-  /** The bar of a note that the student chose, as opposed to one selected by being written. */
-  readonly playbackStartBar: number | undefined;
 }
 
 export interface EditorState extends Focus {
@@ -59,7 +57,6 @@ const initialState: EditorState = {
   inputDuration: 'whole',
   selectedNoteId: undefined,
   cursorStartTick: 0,
-  playbackStartBar: undefined,
 };
 
 export const editorSlice = createSlice({
@@ -83,9 +80,7 @@ export const editorSlice = createSlice({
     setFocus: (state, { payload }: PayloadAction<Focus>) => {
       Object.assign(state, payload, { assistance: undefined, notice: undefined });
     },
-    clearPlaybackStartBar: (state) => {
-      state.playbackStartBar = undefined;
-    },
+
     setInputDuration: (state, { payload }: PayloadAction<Duration>) => {
       state.inputDuration = payload;
     },

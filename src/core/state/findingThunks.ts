@@ -20,16 +20,16 @@ export function validateExercise(): AppThunk {
   };
 }
 
-/** Makes `note` the selected note and expands `finding`, which defaults to the note's first. */
+/** Selects `note`, cues its bar for Play, and expands `finding` or else the note's first one. */
 export function focusNote(note: Note, finding?: Finding): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { audioEngine }) => {
+    audioEngine.cueBar(note.bar);
     const expandedFinding =
       finding ?? selectFindings(getState()).find(({ noteIds }) => noteIds.includes(note.id));
     dispatch(
       editorActions.setFocus({
         selectedNoteId: note.id,
         cursorStartTick: getEndTick(note),
-        playbackStartBar: note.bar,
       }),
     );
     if (expandedFinding)

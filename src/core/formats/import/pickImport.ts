@@ -1,5 +1,6 @@
 import { MAX_IMPORT_FILE_BYTES } from '../../../config/limits';
 import { getItem } from '../../collections';
+import { createBaseName } from '../../fileName';
 import { assertFileSize, InputError } from '../../InputError';
 import type { FilePicker, PickedFile } from '../../services';
 import { listReadings } from './importChoices';
@@ -21,7 +22,8 @@ export async function pickImport(filePicker: FilePicker): Promise<ImportAttempt 
     const score = readSourceScore(await file.readBytes());
     // A file whose likeliest reading fails is refused here, before the review screen.
     createImport(score, getItem(listReadings(score), 0));
-    return { status: 'readable', fileName: file.name, score };
+    const title = score.title ?? createBaseName(file.name.replace(/\.\w+$/, ''));
+    return { status: 'readable', fileName: file.name, score: { ...score, title } };
   } catch (error) {
     return { status: 'refused', fileName: file?.name, message: getImportErrorMessage(error) };
   }

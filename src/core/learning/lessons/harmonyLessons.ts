@@ -78,7 +78,7 @@ export const HARMONY_LESSONS = {
     rationale:
       'Two voices that travel the same way into an octave seem to merge as they arrive. This is listed as later practice, but the teacher in Fux’s dialogue corrects it too (p. 49).',
     setup: { species: 1 },
-    wrongLine: 'A4 | F5 | E5',
+    wrongLine: 'A4 | F5 | G5',
     rightLine: 'A4 | D5 | E5',
   },
   'downbeat-perfect-intervals': {
@@ -101,9 +101,9 @@ export const HARMONY_LESSONS = {
     summary: 'Write no more than three thirds or sixths in a row.',
     rationale:
       'Parallel thirds and sixths are sweet, but a long chain of them only copies the shape of the cantus. Your line should have a shape of its own.',
-    setup: { species: 1, firstBar: 2 },
-    wrongLine: 'A4 | G4 | F4 | B4',
-    rightLine: 'A4 | G4 | A4 | B4',
+    setup: { species: 1, firstBar: 5 },
+    wrongLine: 'B4 | A4 | C5 | B4',
+    rightLine: 'B4 | C5 | C5 | B4',
   },
   'interior-unison': {
     summary: 'Keep the unison for the first and last bar.',

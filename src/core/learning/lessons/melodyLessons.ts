@@ -53,8 +53,8 @@ export const MELODY_LESSONS = {
     summary: 'Do not let a run start and turn a tritone apart.',
     rationale:
       'The notes on which a line changes direction stand out. If they are F and B, the ear hears the tritone between them even though every move is a step.',
-    setup: { species: 3, firstBar: 2 },
-    wrongLine: 'F4:q G4 A4 B4 | G4',
+    setup: { species: 3, mode: 'phrygian', firstBar: 3 },
+    wrongLine: 'F4:q G4 A4 B4 | A4',
     rightLine: 'F4:q G4 A4 B4 | C5',
   },
   'false-relation': {

@@ -1,0 +1,294 @@
+import { MAX_IMPORT_FILE_BYTES } from '../../../src/config/limits';
+import { createExercise } from '../../../src/core/exercise/exercise';
+import { getFuxSolution } from '../../../src/core/exercise/fuxSolutions';
+import { ALL_SPECIES } from '../../../src/core/exercise/model';
+import { formatSpecies } from '../../../src/core/exercise/species';
+import { exportMusicXml } from '../../../src/core/formats/export/exportMusicXml';
+import type { AppDriver } from './AppDriver';
+
+export interface AppScreenState {
+  readonly name: string;
+  /** Demo data and injected faults; see dev/. */
+  readonly query?: string;
+  /** Also captured on a small phone, in landscape and on a tablet. */
+  readonly isMain?: boolean;
+  readonly reach?: (app: AppDriver) => Promise<unknown>;
+  /** A text that is on screen once the state is reached. */
+  readonly text: string | RegExp;
+}
+
+const FEW = 'demo=few';
+const LESSON = /^For Thursday/;
+const FLORID = /^Florid sketch/;
+const LESSON_MENU = /^Actions for For Thursday/;
+
+const tapping =
+  (...names: (string | RegExp)[]) =>
+  (app: AppDriver) =>
+    app.tapButtons(...names);
+
+const typingCantus = (keys: string) => async (app: AppDriver) => {
+  await app.tapButtons('New exercise', 'Write your own');
+  await app.page.getByLabel('Keyboard note entry').pressSequentially(keys);
+};
+
+const importing = (editText: (text: string) => string) => (app: AppDriver) =>
+  app.importFile(
+    'Week 4.musicxml',
+    editText(
+      exportMusicXml(createExercise({ ...getFuxSolution('73'), title: 'Week 4, suspensions' })),
+    ),
+  );
+
+async function pauseInBarTwo(app: AppDriver): Promise<void> {
+  await app.tapButtons(LESSON, 'Play');
+  await app.page.getByTestId('highlight-bar-2').waitFor();
+  await app.tapButtons('Pause');
+}
+
+/** Makes the search yield at once, and keeps it from resuming. */
+async function stallSearch(app: AppDriver): Promise<void> {
+  await app.createExercise(5);
+  await app.page.evaluate(`{
+    const [readClock, startTimer] = [Date.now, setTimeout];
+    let skewMs = 0;
+    Date.now = () => readClock() + (skewMs += 5);
+    window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : startTimer(callback, delayMs));
+  }`);
+  await app.tapButtons('Finish my line');
+}
+
+export const APP_STATES: readonly AppScreenState[] = [
+  { name: 'library-loading', query: 'stall=storage', text: 'Library' },
+  { name: 'library-empty', isMain: true, text: 'No exercises yet' },
+  { name: 'library-few', isMain: true, query: FEW, text: 'Florid sketch' },
+  { name: 'library-many', query: 'demo=many', text: 'Study 2' },
+  {
+    name: 'library-no-match',
+    query: 'demo=course',
+    reach: (app) => app.page.getByLabel('Search exercises').fill('fugue'),
+    text: 'No match',
+  },
+  { name: 'library-row-menu', query: FEW, reach: tapping(LESSON_MENU), text: 'Duplicate' },
+  {
+    name: 'library-rename',
+    query: FEW,
+    reach: tapping(LESSON_MENU, 'Rename'),
+    text: 'Rename exercise',
+  },
+  {
+    name: 'library-delete',
+    query: FEW,
+    reach: tapping(LESSON_MENU, 'Delete'),
+    text: 'Delete this exercise?',
+  },
+  { name: 'library-set-aside-banner', query: 'demo=damaged', text: 'were set aside' },
+  {
+    name: 'library-set-aside-list',
+    query: 'demo=damaged',
+    reach: tapping('View set-aside files'),
+    text: 'Week 3.json',
+  },
+  { name: 'library-storage-unavailable', query: 'fail=storage', text: 'Storage is unavailable' },
+  { name: 'setup-default', isMain: true, reach: tapping('New exercise'), text: 'Cantus firmus' },
+  { name: 'setup-own-cantus-empty', reach: typingCantus(''), text: 'Tap the staff' },
+  {
+    name: 'setup-own-cantus-invalid',
+    reach: typingCantus('dfbagfd'),
+    text: 'by step from above, so',
+  },
+  {
+    name: 'setup-own-cantus-valid',
+    isMain: true,
+    reach: typingCantus('acbdedcba'),
+    text: 'ready to use',
+  },
+  {
+    name: 'setup-import-review',
+    reach: importing((text) => text.replaceAll('<fifths>0', '<fifths>-1')),
+    text: 'transposed',
+  },
+  {
+    name: 'setup-import-refused-meter',
+    reach: importing((text) => text.replace('<beats>2', '<beats>3')),
+    text: '3/2 time signature',
+  },
+  {
+    name: 'setup-import-refused-dot',
+    reach: importing((text) => text.replace('<accidental>', '<dot/><accidental>')),
+    text: 'dotted note',
+  },
+  {
+    name: 'setup-import-refused-tuplet',
+    reach: importing((text) => text.replace('<accidental>', '<time-modification/><accidental>')),
+    text: 'tuplet',
+  },
+  {
+    name: 'setup-import-refused-voices',
+    reach: importing((text) => text.replace(/<part id="P2">.*<\/part>/s, '$&$&')),
+    text: 'third voice',
+  },
+  {
+    name: 'setup-import-refused-several',
+    reach: importing((text) =>
+      text.replace('</measure>', '<barline><bar-style>light-light</bar-style></barline>$&'),
+    ),
+    text: 'several exercises',
+  },
+  {
+    name: 'setup-import-refused-size',
+    reach: importing((text) => text.padEnd(MAX_IMPORT_FILE_BYTES + 1)),
+    text: 'limit of 5 MB',
+  },
+  { name: 'setup-import-refused-type', reach: importing(() => '%PDF-1.7'), text: 'not MusicXML' },
+  {
+    name: 'editor-first-use',
+    isMain: true,
+    reach: (app) => app.createExercise(1),
+    text: 'Tap the staff to write your first note',
+  },
+  {
+    name: 'editor-no-findings',
+    isMain: true,
+    reach: async (app) =>
+      (await app.createExercise(3, 'lydian', 'below')).writeLine('F3:q E3 D3 C3 | Bb2'),
+    text: 'No findings so far',
+  },
+  {
+    name: 'editor-fault',
+    isMain: true,
+    query: FEW,
+    reach: tapping(LESSON),
+    text: 'Parallel fifths on downbeats',
+  },
+  {
+    name: 'editor-caution-expanded',
+    query: FEW,
+    reach: tapping(LESSON, /^Caution: Leap not recovered/),
+    text: 'the ear expects',
+  },
+  { name: 'editor-florid', isMain: true, query: FEW, reach: tapping(FLORID), text: 'Tie' },
+  {
+    name: 'editor-hint',
+    isMain: true,
+    query: FEW,
+    reach: tapping(FLORID, 'Hint'),
+    text: 'Write it',
+  },
+  { name: 'editor-searching', reach: stallSearch, text: 'Looking for an ending' },
+  {
+    name: 'editor-finished',
+    query: FEW,
+    reach: tapping(FLORID, 'Finish my line'),
+    text: 'Another ending',
+  },
+  {
+    name: 'editor-no-completion',
+    query: FEW,
+    reach: tapping(LESSON, 'Finish my line'),
+    text: 'No valid completion',
+  },
+  {
+    name: 'editor-complete-with-cautions',
+    isMain: true,
+    query: FEW,
+    reach: tapping(/^Phrygian, below/),
+    text: 'Complete, with no faults',
+  },
+  { name: 'editor-flawless', query: FEW, reach: tapping(/^Aeolian, above/), text: 'Not one fault' },
+  {
+    name: 'editor-menu',
+    query: FEW,
+    reach: tapping(LESSON, 'More actions'),
+    text: 'Clear from here',
+  },
+  {
+    name: 'editor-save-failed',
+    query: 'fail=save',
+    reach: (app) => app.createExercise(4, 'ionian', 'below'),
+    text: 'could not be saved',
+  },
+  {
+    name: 'sound-loading',
+    query: `${FEW}&stall=sound`,
+    reach: tapping(LESSON, 'Play'),
+    text: 'Tempo',
+  },
+  {
+    name: 'sound-playing',
+    isMain: true,
+    query: FEW,
+    reach: tapping(/^Suspensions/, 'Play'),
+    text: 'Tempo',
+  },
+  { name: 'sound-paused', query: FEW, reach: pauseInBarTwo, text: 'Hint' },
+  {
+    name: 'sound-unavailable',
+    query: `${FEW}&fail=sound`,
+    reach: tapping(FLORID, 'Play'),
+    text: 'Sound is unavailable',
+  },
+  {
+    name: 'sheet-playback',
+    isMain: true,
+    query: FEW,
+    reach: tapping(LESSON, /^Playback options/),
+    text: 'What plays',
+  },
+  { name: 'sheet-export', query: FEW, reach: tapping(LESSON, 'Export'), text: 'MuseScore 3 and 4' },
+  {
+    name: 'sheet-export-working',
+    query: `${FEW}&stall=export`,
+    reach: tapping(LESSON, 'Export', /^PDF/),
+    text: 'Preparing the file',
+  },
+  {
+    name: 'sheet-export-failed',
+    query: `${FEW}&fail=export`,
+    reach: tapping(LESSON, 'Export', /^MusicXML/),
+    text: 'Export failed; try again',
+  },
+  { name: 'guide-index', reach: tapping('Guides'), text: 'Start here' },
+  { name: 'guide-basics', reach: tapping('Guides', /^Basics/), text: 'Before you begin' },
+  ...ALL_SPECIES.map((species) => ({
+    name: `guide-species-${species}`,
+    isMain: species === 4,
+    reach: tapping('Guides', new RegExp(`^${formatSpecies(species)}`)),
+    text: 'Requirements',
+  })),
+  { name: 'guide-rule', query: FEW, reach: tapping(LESSON, 'Rule'), text: 'keeping the rule' },
+  { name: 'fux-list', reach: tapping('Guides', /^Fux’s solutions/), text: 'Figure 5' },
+  {
+    name: 'fux-solution',
+    isMain: true,
+    reach: tapping('Guides', /^Fux’s solutions/, /^Dorian, below/),
+    text: 'between schools',
+  },
+  {
+    name: 'fux-compare',
+    query: FEW,
+    reach: tapping(/^Phrygian, below/, 'Compare with Fux'),
+    text: 'You and Fux',
+  },
+  { name: 'course-new', reach: tapping('Guides', /^Course/), text: 'in Fux’s order' },
+  {
+    name: 'course-in-progress',
+    isMain: true,
+    query: 'demo=course',
+    reach: tapping(/^Course/),
+    text: 'in Fux’s order',
+  },
+  {
+    name: 'course-finished',
+    query: 'demo=finished',
+    reach: tapping(/^Course/),
+    text: 'You have finished',
+  },
+  { name: 'settings', reach: tapping('Settings'), text: 'Show later-practice cautions' },
+  { name: 'settings-about', reach: tapping('Settings', /^About/), text: 'Mark Gotham' },
+  {
+    name: 'settings-licences',
+    reach: tapping('Settings', /^About/, /^Licences/, 'Bravura'),
+    text: 'Steinberg Media',
+  },
+];
