@@ -20,7 +20,11 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
   },
   webServer: {
-    command: `npm run dev -- --port ${PORT} --strictPort`,
+    // A development build keeps React's warnings, and loads far faster than unbundled modules.
+    command: `vite build --mode development && vite preview --port ${PORT} --strictPort`,
+    env: { NODE_ENV: 'development' },
+    cwd: __dirname,
+    timeout: 300_000,
     port: PORT,
     reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
   },

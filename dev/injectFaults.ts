@@ -6,7 +6,7 @@ import type { Services } from '../src/core/services';
  */
 export function injectFaults(
   parameters: URLSearchParams,
-  { fileSystem, audioOutput, shareSheet }: Services,
+  { fileSystem, audioOutput, shareSheet, filePicker }: Services,
 ): void {
   function replaceOperation(target: string | null, operation: () => Promise<never>): void {
     if (target === 'storage') fileSystem.listFiles = operation;
@@ -16,4 +16,13 @@ export function injectFaults(
   }
   replaceOperation(parameters.get('fail'), () => Promise.reject(new Error('injected failure')));
   replaceOperation(parameters.get('stall'), () => new Promise(() => undefined));
+
+  // `?fail=render`: a name that cannot become text makes the Import screen throw while rendering.
+  if (parameters.get('fail') === 'render') {
+    filePicker.pickFile = async () => ({
+      name: Object.create(null),
+      byteCount: 0,
+      readBytes: async () => new Uint8Array(),
+    });
+  }
 }

@@ -3,7 +3,7 @@ import { createExercise } from '../src/core/exercise/exercise';
 import type { Counterpoint, Exercise, Note } from '../src/core/exercise/model';
 import { parseCounterpoint, type CounterpointNotation } from '../src/core/exercise/notation';
 import { getBarStartTick, getEndTick, getStartTick } from '../src/core/music/duration';
-import { formatPitch } from '../src/core/music/pitch';
+import { getLetter, getOctave } from '../src/core/music/pitch';
 import type { RuleId } from '../src/core/rules/catalogue';
 import { checkExercise } from '../src/core/rules/checkExercise';
 import type { Finding } from '../src/core/rules/finding';
@@ -32,7 +32,8 @@ export function getFinding(exercise: Counterpoint, ruleId: RuleId): Finding {
 }
 
 function formatToken(note: Note): string {
-  const name = note.isRest ? 'r' : formatPitch(note).replace('♭', 'b').replace('♯', '#');
+  const sign = { none: '', flat: 'b', natural: 'n', sharp: '#' }[note.accidental];
+  const name = note.isRest ? 'r' : `${getLetter(note.step)}${sign}${getOctave(note.step)}`;
   return `${note.tiedFromPrevious ? '~' : ''}${name}:${note.duration.charAt(0)}`;
 }
 

@@ -20,8 +20,8 @@ export const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** In staff spaces. */
 export const CURSOR_SIZE = { width: 2.3, height: 5.6 };
-export const SELECTION_PADDING = 0.28;
-export const STAFF_LABEL_OFFSET = { x: 0, y: 4.1 };
+export const SELECTION_PADDING = 0.36;
+export const STAFF_LABEL_OFFSETS = { above: -4.1, below: 3.3 };
 export const RELATION_THICKNESS = 0.38;
 export const PREVIEW_NOTE_HALF_WIDTH = 2.6;
 

@@ -9,11 +9,11 @@ export const BAR_SPACINGS = {
   2: { lead: 2.4, advances: [0.825, 0.825, 0.825, 0.825, 0.5, 0.5, 0.5, 0.5] },
   3: { lead: 2.4, advances: [1.575, 1.575, 1.575, 1.575, 1.575, 1.575, 0.9, 0.9] },
   4: { lead: 2.4, advances: [0.825, 0.825, 0.825, 0.825, 0.5, 0.5, 0.5, 0.5] },
-  5: { lead: 2.4, advances: [1.575, 1.575, 1.9, 1.9, 1.575, 1.575, 1.9, 1.6] },
+  5: { lead: 2.4, advances: [1.575, 1.575, 1.9, 1.9, 1.575, 1.575, 1.9, 1.7] },
 };
 
-/** By species: scales `advances` in a score that is read and not touched. */
-export const READING_DENSITIES = { 1: 0.75, 2: 0.9, 3: 0.72, 4: 0.9, 5: 0.7 };
+/** By species: scales `BAR_SPACINGS` in a score that is read and not touched. */
+export const READING_DENSITIES = { 1: 0.85, 2: 0.85, 3: 0.72, 4: 0.88, 5: 0.66 };
 
 /** A lone system is stretched by at most this factor, so a short example does not sprawl. */
 export const MAX_SINGLE_SYSTEM_STRETCH = 2.6;

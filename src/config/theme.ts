@@ -89,7 +89,8 @@ export const OPACITIES = {
   scrim: 0.35,
   previewNote: 0.6,
   relation: 0.3,
-  highlight: 0.14,
+  highlight: 0.12,
+  selection: 0.2,
   markFill: 0.7,
   track: 0.28,
 };

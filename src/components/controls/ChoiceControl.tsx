@@ -1,9 +1,12 @@
 import { View } from 'react-native';
 
 import { RADII, SEGMENT_INSET, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
+import { getItem } from '../../core/collections';
 import { createStylesHook } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { ListCard } from './Card';
 import { commonStyles } from './commonStyles';
+import { RowContent } from './ListRow';
 import { Section } from './Section';
 import { Touchable } from './Touchable';
 
@@ -31,6 +34,14 @@ export function ChoiceControl<Value>({
   const styles = useStyles();
   const isSegmented = variant === 'segments';
   const selectedColor = isSegmented ? 'accent' : 'onAccent';
+  if (options.length === 1)
+    return (
+      <Section title={title}>
+        <ListCard>
+          <RowContent title={getItem(options, 0).label} />
+        </ListCard>
+      </Section>
+    );
   return (
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={isSegmented ? styles.track : styles.chips}>

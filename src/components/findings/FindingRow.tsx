@@ -35,10 +35,10 @@ export function FindingRow({ group, onPress }: FindingRowProps) {
         <SeverityIcon severity={first.severity} />
         <View style={styles.text}>
           <AppText variant="detailStrong" style={commonStyles.shrink}>
-            {title}
+            {title} ·
           </AppText>
           <AppText variant="caption" color="textSecondary" style={commonStyles.shrink}>
-            · {bars}
+            {bars}
           </AppText>
         </View>
         <Badge label={source} />

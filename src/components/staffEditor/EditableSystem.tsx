@@ -4,7 +4,7 @@ import { SystemView } from '../score/SystemView';
 import { InputLayer } from './InputLayer';
 import { PreviewNote } from './PreviewNote';
 import type { EditableSystemProps } from './staffEditing';
-import { Cursor, RelationStrokes, SelectionRing, StaffLabels } from './StaffUnderlays';
+import { Cursor, RelationStrokes, SelectionHighlight, StaffLabels } from './StaffUnderlays';
 
 export function EditableSystem(props: EditableSystemProps) {
   const { layout, system, staffSpace } = props;
@@ -16,7 +16,7 @@ export function EditableSystem(props: EditableSystemProps) {
     <>
       <BarHighlight {...systemProps} />
       {cursorTick !== undefined && <Cursor {...systemProps} tick={cursorTick} />}
-      {selectedNote && <SelectionRing {...systemProps} note={selectedNote} />}
+      {selectedNote && <SelectionHighlight {...systemProps} note={selectedNote} />}
       {expandedFinding && <RelationStrokes {...systemProps} finding={expandedFinding} />}
     </>
   );

@@ -57,7 +57,7 @@ export function ScrollingStaffEditor({
     STAFF_SPACES.minimumEditor,
     STAFF_SPACES.editor,
   );
-  const contentWidth = system.width * staffSpace;
+  const contentWidth = system.width * staffSpace + SPACING.medium;
 
   function scrollToOffset(x: number, animated: boolean): void {
     scrollViewRef.current?.scrollTo({
@@ -104,6 +104,7 @@ export function ScrollingStaffEditor({
           scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           onScroll={handleScroll}
           onLayout={handleViewportLayout}
+          contentContainerStyle={{ width: contentWidth }}
         >
           <EditableSystem
             layout={layout}

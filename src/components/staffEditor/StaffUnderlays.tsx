@@ -4,14 +4,14 @@ import {
   CURSOR_SIZE,
   RELATION_THICKNESS,
   SELECTION_PADDING,
-  STAFF_LABEL_OFFSET,
+  STAFF_LABEL_OFFSETS,
 } from '../../config/editor';
 import { BORDER_WIDTH, OPACITIES, RADII, SPACING, type ColorName } from '../../config/theme';
 import { findTickX } from '../../core/engraving/hitTest';
 import { getMarkRadius } from '../../core/engraving/noteShapes';
 import { layoutRelation } from '../../core/engraving/relation';
 import type { Point } from '../../core/engraving/shapes';
-import { getStepY, type Staff } from '../../core/engraving/staves';
+import { getStepY } from '../../core/engraving/staves';
 import type { Note } from '../../core/exercise/model';
 import { getStartTick } from '../../core/music/duration';
 import type { Finding } from '../../core/rules/finding';
@@ -47,7 +47,12 @@ export function Cursor({ layout, system, staffSpace, tick }: SystemProps & { tic
   );
 }
 
-export function SelectionRing({ layout, system, staffSpace, note }: SystemProps & { note: Note }) {
+export function SelectionHighlight({
+  layout,
+  system,
+  staffSpace,
+  note,
+}: SystemProps & { note: Note }) {
   const styles = useStyles();
   const x = findTickX(system, getStartTick(note));
   if (x === undefined) return null;
@@ -99,7 +104,11 @@ export function RelationStrokes({
 export function StaffLabels({ layout, staffSpace }: SystemProps) {
   const styles = useStyles();
   const { lineStaff, cantusStaff } = layout.staves;
-  const renderLabel = (text: string, staff: Staff, color: ColorName) => (
+  if (!cantusStaff) return null;
+  const { above, below } = STAFF_LABEL_OFFSETS;
+  // Each label goes where its staff has room: the bar numbers are directly over a cantus on top.
+  const cantusLabelY = cantusStaff.middleY + (layout.score.position === 'above' ? above : below);
+  const renderLabel = (text: string, y: number, color: ColorName) => (
     <AppText
       variant="tag"
       color={color}
@@ -108,8 +117,7 @@ export function StaffLabels({ layout, staffSpace }: SystemProps) {
         commonStyles.overlay,
         styles.label,
         {
-          left: STAFF_LABEL_OFFSET.x * staffSpace,
-          top: (staff.middleY - STAFF_LABEL_OFFSET.y) * staffSpace,
+          top: y * staffSpace,
         },
       ]}
     >
@@ -117,12 +125,10 @@ export function StaffLabels({ layout, staffSpace }: SystemProps) {
     </AppText>
   );
   return (
-    cantusStaff && (
-      <>
-        {renderLabel('Your line', lineStaff, 'accent')}
-        {renderLabel('Cantus firmus', cantusStaff, 'textSecondary')}
-      </>
-    )
+    <>
+      {renderLabel('Your line', lineStaff.middleY + above, 'accent')}
+      {renderLabel('Cantus firmus', cantusLabelY, 'textSecondary')}
+    </>
   );
 }
 
@@ -137,9 +143,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   selection: {
     borderRadius: RADII.pill,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.accent,
-    backgroundColor: colors.accentContainer,
+    backgroundColor: colors.accent,
+    opacity: OPACITIES.selection,
   },
   stroke: { borderRadius: RADII.pill, opacity: OPACITIES.relation },
   label: { paddingHorizontal: SPACING.tiny, backgroundColor: colors.surface },

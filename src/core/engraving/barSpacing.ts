@@ -50,7 +50,10 @@ export function spaceBar(
   const density = isEditable ? 1 : READING_DENSITIES[species];
   const startX = bar === 1 ? TIME_SIGNATURE_WIDTH : 0;
 
-  let slotX = startX + lead;
+  // The cantus stands on the first slot, so the slot itself makes room for an accidental.
+  const [firstNote] = notatedNotes;
+  let slotX =
+    startX + Math.max(lead * density, firstNote ? NOTE_GAP + getLeftExtent(firstNote) : 0);
   const slotXs = advances.map((advance) => {
     const x = slotX;
     slotX += advance * density;

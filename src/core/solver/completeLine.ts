@@ -34,11 +34,11 @@ function collectNotes(lastNote: AnalyzedNote | undefined): Note[] {
   const notes: Note[] = [];
   for (let note = lastNote; note; note = note.lastWritten) {
     const { source, isTied } = note;
-    notes.push(
-      source.id === CANDIDATE_ID
-        ? { ...createNote(source), isGenerated: true }
-        : { ...source, tiedFromPrevious: isTied },
-    );
+    if (source.id === CANDIDATE_ID) notes.push({ ...createNote(source), isGenerated: true });
+    else
+      notes.push(
+        source.tiedFromPrevious === isTied ? source : { ...source, tiedFromPrevious: isTied },
+      );
   }
   return notes.reverse();
 }

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createScore, type Score } from '../../../src/core/engraving/score';
 import type { Position, Species } from '../../../src/core/exercise/model';
@@ -28,14 +28,22 @@ export class AppDriver {
 
   /** Taps each button in turn; of two with one name, the one in the topmost sheet or dialog. */
   async tapButtons(...names: (string | RegExp)[]): Promise<void> {
-    for (const name of names) await this.getButton(name).last().tap();
+    for (const name of names) await this.tapControl(this.getButton(name).last());
   }
 
   async chooseOption(name: string, groupName?: string): Promise<void> {
     const scope = groupName
       ? this.page.getByRole('radiogroup', { name: groupName, exact: true })
       : this.page;
-    await scope.getByRole('radio', { name }).tap();
+    await this.tapControl(scope.getByRole('radio', { name }));
+  }
+
+  /** A sheet mounts off screen, and Playwright would scroll it into view before it slides in. */
+  async tapControl(control: Locator): Promise<void> {
+    await control.waitFor();
+    const sheet = control.locator('xpath=ancestor::*[@role="dialog"]');
+    if ((await sheet.count()) > 0) await expect(sheet).toBeInViewport();
+    await control.tap();
   }
 
   async getStaff(score: Score): Promise<StaffDriver> {

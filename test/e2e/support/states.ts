@@ -12,7 +12,8 @@ export interface AppScreenState {
   readonly query?: string;
   /** Also captured on a small phone, in landscape and on a tablet. */
   readonly isMain?: boolean;
-  readonly reach?: (app: AppDriver) => Promise<unknown>;
+  readonly logsError?: boolean;
+  readonly reachState?: (app: AppDriver) => Promise<unknown>;
   /** A text that is on screen once the state is reached. */
   readonly text: string | RegExp;
 }
@@ -22,17 +23,17 @@ const LESSON = /^For Thursday/;
 const FLORID = /^Florid sketch/;
 const LESSON_MENU = /^Actions for For Thursday/;
 
-const tapping =
+const createTapSteps =
   (...names: (string | RegExp)[]) =>
   (app: AppDriver) =>
     app.tapButtons(...names);
 
-const typingCantus = (keys: string) => async (app: AppDriver) => {
+const createCantusSteps = (keys: string) => async (app: AppDriver) => {
   await app.tapButtons('New exercise', 'Write your own');
   await app.page.getByLabel('Keyboard note entry').pressSequentially(keys);
 };
 
-const importing = (editText: (text: string) => string) => (app: AppDriver) =>
+const createImportSteps = (editText: (text: string) => string) => (app: AppDriver) =>
   app.importFile(
     'Week 4.musicxml',
     editText(
@@ -66,91 +67,107 @@ export const APP_STATES: readonly AppScreenState[] = [
   {
     name: 'library-no-match',
     query: 'demo=course',
-    reach: (app) => app.page.getByLabel('Search exercises').fill('fugue'),
+    reachState: (app) => app.page.getByLabel('Search exercises').fill('fugue'),
     text: 'No match',
   },
-  { name: 'library-row-menu', query: FEW, reach: tapping(LESSON_MENU), text: 'Duplicate' },
+  {
+    name: 'library-row-menu',
+    query: FEW,
+    reachState: createTapSteps(LESSON_MENU),
+    text: 'Duplicate',
+  },
   {
     name: 'library-rename',
     query: FEW,
-    reach: tapping(LESSON_MENU, 'Rename'),
+    reachState: createTapSteps(LESSON_MENU, 'Rename'),
     text: 'Rename exercise',
   },
   {
     name: 'library-delete',
     query: FEW,
-    reach: tapping(LESSON_MENU, 'Delete'),
+    reachState: createTapSteps(LESSON_MENU, 'Delete'),
     text: 'Delete this exercise?',
   },
   { name: 'library-set-aside-banner', query: 'demo=damaged', text: 'were set aside' },
   {
     name: 'library-set-aside-list',
     query: 'demo=damaged',
-    reach: tapping('View set-aside files'),
+    reachState: createTapSteps('View set-aside files'),
     text: 'Week 3.json',
   },
   { name: 'library-storage-unavailable', query: 'fail=storage', text: 'Storage is unavailable' },
-  { name: 'setup-default', isMain: true, reach: tapping('New exercise'), text: 'Cantus firmus' },
-  { name: 'setup-own-cantus-empty', reach: typingCantus(''), text: 'Tap the staff' },
+  {
+    name: 'setup-default',
+    isMain: true,
+    reachState: createTapSteps('New exercise'),
+    text: 'Cantus firmus',
+  },
+  { name: 'setup-own-cantus-empty', reachState: createCantusSteps(''), text: 'Tap the staff' },
   {
     name: 'setup-own-cantus-invalid',
-    reach: typingCantus('dfbagfd'),
+    reachState: createCantusSteps('dfbagfd'),
     text: 'by step from above, so',
   },
   {
     name: 'setup-own-cantus-valid',
     isMain: true,
-    reach: typingCantus('acbdedcba'),
+    reachState: createCantusSteps('acbdedcba'),
     text: 'ready to use',
   },
   {
     name: 'setup-import-review',
-    reach: importing((text) => text.replaceAll('<fifths>0', '<fifths>-1')),
+    reachState: createImportSteps((text) => text.replaceAll('<fifths>0', '<fifths>-1')),
     text: 'transposed',
   },
   {
     name: 'setup-import-refused-meter',
-    reach: importing((text) => text.replace('<beats>2', '<beats>3')),
+    reachState: createImportSteps((text) => text.replace('<beats>2', '<beats>3')),
     text: '3/2 time signature',
   },
   {
     name: 'setup-import-refused-dot',
-    reach: importing((text) => text.replace('<accidental>', '<dot/><accidental>')),
+    reachState: createImportSteps((text) => text.replace('<accidental>', '<dot/><accidental>')),
     text: 'dotted note',
   },
   {
     name: 'setup-import-refused-tuplet',
-    reach: importing((text) => text.replace('<accidental>', '<time-modification/><accidental>')),
+    reachState: createImportSteps((text) =>
+      text.replace('<accidental>', '<time-modification/><accidental>'),
+    ),
     text: 'tuplet',
   },
   {
     name: 'setup-import-refused-voices',
-    reach: importing((text) => text.replace(/<part id="P2">.*<\/part>/s, '$&$&')),
+    reachState: createImportSteps((text) => text.replace(/<part id="P2">.*<\/part>/s, '$&$&')),
     text: 'third voice',
   },
   {
     name: 'setup-import-refused-several',
-    reach: importing((text) =>
+    reachState: createImportSteps((text) =>
       text.replace('</measure>', '<barline><bar-style>light-light</bar-style></barline>$&'),
     ),
     text: 'several exercises',
   },
   {
     name: 'setup-import-refused-size',
-    reach: importing((text) => text.padEnd(MAX_IMPORT_FILE_BYTES + 1)),
+    reachState: createImportSteps((text) => text.padEnd(MAX_IMPORT_FILE_BYTES + 1)),
     text: 'limit of 5 MB',
   },
-  { name: 'setup-import-refused-type', reach: importing(() => '%PDF-1.7'), text: 'not MusicXML' },
+  {
+    name: 'setup-import-refused-type',
+    reachState: createImportSteps(() => '%PDF-1.7'),
+    text: 'not MusicXML',
+  },
   {
     name: 'editor-first-use',
     isMain: true,
-    reach: (app) => app.createExercise(1),
+    reachState: (app) => app.createExercise(1),
     text: 'Tap the staff to write your first note',
   },
   {
     name: 'editor-no-findings',
     isMain: true,
-    reach: async (app) =>
+    reachState: async (app) =>
       (await app.createExercise(3, 'lydian', 'below')).writeLine('F3:q E3 D3 C3 | Bb2'),
     text: 'No findings so far',
   },
@@ -158,137 +175,173 @@ export const APP_STATES: readonly AppScreenState[] = [
     name: 'editor-fault',
     isMain: true,
     query: FEW,
-    reach: tapping(LESSON),
+    reachState: createTapSteps(LESSON),
     text: 'Parallel fifths on downbeats',
   },
   {
     name: 'editor-caution-expanded',
     query: FEW,
-    reach: tapping(LESSON, /^Caution: Leap not recovered/),
+    reachState: createTapSteps(LESSON, /^Caution: Leap not recovered/),
     text: 'the ear expects',
   },
-  { name: 'editor-florid', isMain: true, query: FEW, reach: tapping(FLORID), text: 'Tie' },
+  {
+    name: 'editor-florid',
+    isMain: true,
+    query: FEW,
+    reachState: createTapSteps(FLORID),
+    text: 'Tie',
+  },
   {
     name: 'editor-hint',
     isMain: true,
     query: FEW,
-    reach: tapping(FLORID, 'Hint'),
+    reachState: createTapSteps(FLORID, 'Hint'),
     text: 'Write it',
   },
-  { name: 'editor-searching', reach: stallSearch, text: 'Looking for an ending' },
+  { name: 'editor-searching', reachState: stallSearch, text: 'Looking for an ending' },
   {
     name: 'editor-finished',
     query: FEW,
-    reach: tapping(FLORID, 'Finish my line'),
+    reachState: createTapSteps(FLORID, 'Finish my line'),
     text: 'Another ending',
   },
   {
     name: 'editor-no-completion',
     query: FEW,
-    reach: tapping(LESSON, 'Finish my line'),
+    reachState: createTapSteps(LESSON, 'Finish my line'),
     text: 'No valid completion',
   },
   {
     name: 'editor-complete-with-cautions',
     isMain: true,
     query: FEW,
-    reach: tapping(/^Phrygian, below/),
+    reachState: createTapSteps(/^Phrygian, below/),
     text: 'Complete, with no faults',
   },
-  { name: 'editor-flawless', query: FEW, reach: tapping(/^Aeolian, above/), text: 'Not one fault' },
+  {
+    name: 'editor-flawless',
+    query: FEW,
+    reachState: createTapSteps(/^Aeolian, above/),
+    text: 'Not one fault',
+  },
   {
     name: 'editor-menu',
     query: FEW,
-    reach: tapping(LESSON, 'More actions'),
+    reachState: createTapSteps(LESSON, 'More actions'),
     text: 'Clear from here',
   },
   {
     name: 'editor-save-failed',
     query: 'fail=save',
-    reach: (app) => app.createExercise(4, 'ionian', 'below'),
+    reachState: (app) => app.createExercise(4, 'ionian', 'below'),
     text: 'could not be saved',
   },
   {
     name: 'sound-loading',
     query: `${FEW}&stall=sound`,
-    reach: tapping(LESSON, 'Play'),
+    reachState: createTapSteps(LESSON, 'Play'),
     text: 'Tempo',
   },
   {
     name: 'sound-playing',
     isMain: true,
     query: FEW,
-    reach: tapping(/^Suspensions/, 'Play'),
+    reachState: createTapSteps(/^Suspensions/, 'Play'),
     text: 'Tempo',
   },
-  { name: 'sound-paused', query: FEW, reach: pauseInBarTwo, text: 'Hint' },
+  { name: 'sound-paused', query: FEW, reachState: pauseInBarTwo, text: 'Hint' },
   {
     name: 'sound-unavailable',
     query: `${FEW}&fail=sound`,
-    reach: tapping(FLORID, 'Play'),
+    reachState: createTapSteps(FLORID, 'Play'),
     text: 'Sound is unavailable',
   },
   {
     name: 'sheet-playback',
     isMain: true,
     query: FEW,
-    reach: tapping(LESSON, /^Playback options/),
+    reachState: createTapSteps(LESSON, /^Playback options/),
     text: 'What plays',
   },
-  { name: 'sheet-export', query: FEW, reach: tapping(LESSON, 'Export'), text: 'MuseScore 3 and 4' },
+  {
+    name: 'sheet-export',
+    query: FEW,
+    reachState: createTapSteps(LESSON, 'Export'),
+    text: 'MuseScore 3 and 4',
+  },
   {
     name: 'sheet-export-working',
     query: `${FEW}&stall=export`,
-    reach: tapping(LESSON, 'Export', /^PDF/),
+    reachState: createTapSteps(LESSON, 'Export', /^PDF/),
     text: 'Preparing the file',
   },
   {
     name: 'sheet-export-failed',
     query: `${FEW}&fail=export`,
-    reach: tapping(LESSON, 'Export', /^MusicXML/),
+    reachState: createTapSteps(LESSON, 'Export', /^MusicXML/),
     text: 'Export failed; try again',
   },
-  { name: 'guide-index', reach: tapping('Guides'), text: 'Start here' },
-  { name: 'guide-basics', reach: tapping('Guides', /^Basics/), text: 'Before you begin' },
+  { name: 'guide-index', reachState: createTapSteps('Guides'), text: 'Start here' },
+  {
+    name: 'guide-basics',
+    reachState: createTapSteps('Guides', /^Basics/),
+    text: 'Before you begin',
+  },
   ...ALL_SPECIES.map((species) => ({
     name: `guide-species-${species}`,
     isMain: species === 4,
-    reach: tapping('Guides', new RegExp(`^${formatSpecies(species)}`)),
+    reachState: createTapSteps('Guides', new RegExp(`^${formatSpecies(species)}`)),
     text: 'Requirements',
   })),
-  { name: 'guide-rule', query: FEW, reach: tapping(LESSON, 'Rule'), text: 'keeping the rule' },
-  { name: 'fux-list', reach: tapping('Guides', /^Fux’s solutions/), text: 'Figure 5' },
+  {
+    name: 'guide-rule',
+    query: FEW,
+    reachState: createTapSteps(LESSON, 'Rule'),
+    text: 'keeping the rule',
+  },
+  { name: 'fux-list', reachState: createTapSteps('Guides', /^Fux’s solutions/), text: 'Figure 5' },
   {
     name: 'fux-solution',
     isMain: true,
-    reach: tapping('Guides', /^Fux’s solutions/, /^Dorian, below/),
+    reachState: createTapSteps('Guides', /^Fux’s solutions/, /^Dorian, below/),
     text: 'between schools',
   },
   {
     name: 'fux-compare',
     query: FEW,
-    reach: tapping(/^Phrygian, below/, 'Compare with Fux'),
+    reachState: createTapSteps(/^Phrygian, below/, 'Compare with Fux'),
     text: 'You and Fux',
   },
-  { name: 'course-new', reach: tapping('Guides', /^Course/), text: 'in Fux’s order' },
+  { name: 'course-new', reachState: createTapSteps('Guides', /^Course/), text: 'in Fux’s order' },
   {
     name: 'course-in-progress',
     isMain: true,
     query: 'demo=course',
-    reach: tapping(/^Course/),
+    reachState: createTapSteps(/^Course/),
     text: 'in Fux’s order',
   },
   {
     name: 'course-finished',
     query: 'demo=finished',
-    reach: tapping(/^Course/),
+    reachState: createTapSteps(/^Course/),
     text: 'You have finished',
   },
-  { name: 'settings', reach: tapping('Settings'), text: 'Show later-practice cautions' },
-  { name: 'settings-about', reach: tapping('Settings', /^About/), text: 'Mark Gotham' },
+  {
+    name: 'settings',
+    reachState: createTapSteps('Settings'),
+    text: 'Show later-practice cautions',
+  },
+  { name: 'settings-about', reachState: createTapSteps('Settings', /^About/), text: 'Mark Gotham' },
   {
     name: 'settings-licences',
-    reach: tapping('Settings', /^About/, /^Licences/, 'Bravura'),
+    reachState: createTapSteps('Settings', /^About/, /^Licences/, 'Bravura'),
     text: 'Steinberg Media',
+  },
+  {
+    name: 'error-boundary',
+    query: 'fail=render',
+    logsError: true,
+    reachState: createTapSteps('Import MusicXML'),
+    text: 'Back to the Library',
   },
 ];

@@ -12,7 +12,7 @@ import { yieldToEventLoop } from '../../../core/yieldToEventLoop';
 import { Banner } from '../../controls/Banner';
 import { ListCard } from '../../controls/Card';
 import { Icon } from '../../controls/Icon';
-import { ListRow } from '../../controls/ListRow';
+import { ListRow, RowContent } from '../../controls/ListRow';
 import { Sheet, type SheetControlProps } from '../../controls/Sheet';
 import { Spinner } from '../../controls/Spinner';
 import { SwitchRow } from '../../controls/SwitchRow';
@@ -65,23 +65,26 @@ function ExportOptions({ exercise }: { exercise: Exercise }) {
         <Banner icon={CircleAlertIcon} tone="fault" message="Export failed; try again" />
       )}
       <ListCard>
-        {FORMATS.map(({ format, title, subtitle, icon }) => (
-          <ListRow
-            key={format}
-            title={title}
-            subtitle={format === workingFormat ? 'Preparing the file…' : subtitle}
-            leading={<Icon icon={icon} color="accent" />}
-            trailing={
-              format === workingFormat ? (
-                <Spinner label="Exporting" />
-              ) : (
-                <Icon icon={ShareIcon} size="medium" color="textSecondary" />
-              )
-            }
-            isDisabled={workingFormat !== undefined}
-            onPress={() => void exportAs(format)}
-          />
-        ))}
+        {FORMATS.map(({ format, title, subtitle, icon }) => {
+          const row = { title, leading: <Icon icon={icon} color="accent" /> };
+          return format === workingFormat ? (
+            <RowContent
+              key={format}
+              {...row}
+              subtitle="Preparing the file…"
+              trailing={<Spinner label="Exporting" />}
+            />
+          ) : (
+            <ListRow
+              key={format}
+              {...row}
+              subtitle={subtitle}
+              trailing={<Icon icon={ShareIcon} size="medium" color="textSecondary" />}
+              isDisabled={workingFormat !== undefined}
+              onPress={() => void exportAs(format)}
+            />
+          );
+        })}
       </ListCard>
       <ListCard>
         <SwitchRow

@@ -72,9 +72,8 @@ interface CourseGridProps {
 
 /** The twelve exercises of one species. It starts folded when the student has not reached it. */
 export function CourseGrid({ species, cells, nextCell }: CourseGridProps) {
-  const [isExpanded, setIsExpanded] = useState(
-    cells.some((cell) => cell === nextCell || cell.progress !== 'new'),
-  );
+  const isReached = cells.some((cell) => cell === nextCell || cell.progress !== 'new');
+  const [isExpanded = isReached, setIsExpanded] = useState<boolean>();
   return (
     <ListCard>
       <View>

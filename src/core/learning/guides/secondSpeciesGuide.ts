@@ -42,7 +42,7 @@ export const SECOND_SPECIES_GUIDE = createSpeciesGuide(species, {
     },
     {
       text: 'Below the cantus, it has a fifth and then the minor third.',
-      example: { species, position: 'below', firstBar: 9, line: 'D4:h F3 | A3 C#4 | D4:w' },
+      example: { species, position: 'below', firstBar: 9, line: 'D3:h F3 | A3 C#4 | D4:w' },
       caption: 'Below: fifth, third, unison',
     },
     {

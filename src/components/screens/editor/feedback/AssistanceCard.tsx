@@ -9,7 +9,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SEARCH_PROGRESS_DELAY_MS } from '../../../../config/editor';
 import { SPACING } from '../../../../config/theme';
 import { createHintPassage } from '../../../../core/playback/passage';
+import { countFindings } from '../../../../core/rules/finding';
 import { findAnotherEnding, showHint } from '../../../../core/state/assistanceThunks';
+import { selectFindings } from '../../../../core/state/editorSelectors';
 import { editorActions, type Assistance } from '../../../../core/state/editorSlice';
 import { editLine } from '../../../../core/state/editThunks';
 import { AppText } from '../../../controls/AppText';
@@ -19,7 +21,7 @@ import { commonStyles } from '../../../controls/commonStyles';
 import { IconButton } from '../../../controls/IconButton';
 import { Spinner } from '../../../controls/Spinner';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';
-import { useAppDispatch } from '../../../hooks/useRuntime';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useRuntime';
 import { ExcerptButton } from '../../../playback/ExcerptButton';
 import { useOpenExercise } from '../useOpenExercise';
 import { CardHeading } from './CardHeading';
@@ -75,6 +77,7 @@ function SearchProgress() {
 export function AssistanceCard({ assistance }: { assistance: Assistance }) {
   const dispatch = useAppDispatch();
   const exercise = useOpenExercise();
+  const hasFault = useAppSelector((state) => countFindings(selectFindings(state), 'fault') > 0);
   switch (assistance.kind) {
     case 'searching':
       return <SearchProgress />;
@@ -82,7 +85,7 @@ export function AssistanceCard({ assistance }: { assistance: Assistance }) {
       return (
         <AssistanceFrame
           icon={SignpostIcon}
-          title="No way on from here"
+          title={hasFault ? 'A fault is in the way' : 'No way on from here'}
           message="No valid completion from here; try changing the last note"
         />
       );
