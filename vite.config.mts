@@ -43,5 +43,6 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     minify: mode === 'production',
     chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { checks: { bundlerTimings: false } },
   },
 }));

@@ -1,7 +1,8 @@
-import { getItem } from '../src/core/collections';
+import { createRange, getItem } from '../src/core/collections';
 import { CANTUS_FIRMI, createCantus, createCantusReference } from '../src/core/exercise/cantus';
 import { applyEdit } from '../src/core/exercise/edits';
 import { createExercise, formatSetup } from '../src/core/exercise/exercise';
+import { listFuxSolutions } from '../src/core/exercise/fuxSolutions';
 import { getLine } from '../src/core/exercise/line';
 import {
   ALL_SPECIES,
@@ -68,6 +69,14 @@ export async function completeExercise<Target extends Counterpoint>(
     );
   }
   return { ...exercise, notes: result.notes };
+}
+
+/** Returns `count` exercises that cycle through Fux's solutions. */
+export function generateLibrary(count: number): Exercise[] {
+  const solutions = listFuxSolutions();
+  return createRange(1, count).map((number) =>
+    createExercise({ ...getItem(solutions, number % solutions.length), title: `Study ${number}` }),
+  );
 }
 
 export interface Corruption {

@@ -11,7 +11,7 @@ const BINARY_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
 };
 
 /** The VM cannot read files, so the fonts are embedded for `loadEmbeddedFont`. */
-function createFontPrelude(): string {
+export function createFontPrelude(): string {
   const entries = readdirSync('assets/fonts').map((name) => [
     path.parse(name).name,
     readFileSync(path.join('assets/fonts', name), 'base64'),
@@ -36,11 +36,18 @@ export async function buildEngineBundle(entryPath: string): Promise<string> {
   return bundlePath;
 }
 
-/** Runs `bundlePath` on the standalone Hermes VM and returns what it printed. */
-export function runOnHermes(bundlePath: string): string {
+/** `packageDirectory` is relative to node_modules and holds one directory for each platform. */
+export function getHermesBinaryPath(packageDirectory: string, binaryName: string): string {
   const binaryDirectory = BINARY_DIRECTORIES[process.platform];
   if (!binaryDirectory)
-    throw new Error(`hermes-engine-cli has no binary for platform "${process.platform}"`);
-  const binaryPath = path.resolve('node_modules', 'hermes-engine-cli', binaryDirectory, 'hermes');
-  return execFileSync(binaryPath, ['-O', '-w', bundlePath], { encoding: 'utf8' });
+    throw new Error(`${binaryName} has no build for platform "${process.platform}"`);
+  return path.resolve('node_modules', packageDirectory, binaryDirectory, binaryName);
+}
+
+/** Runs `bundlePath` on the standalone Hermes VM and returns what it printed. */
+export function runOnHermes(bundlePath: string): string {
+  const binaryPath = getHermesBinaryPath('hermes-engine-cli', 'hermes');
+  // Compiled ahead of time, as on a phone. From source, the VM compiles lazily and does not optimise.
+  execFileSync(binaryPath, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+  return execFileSync(binaryPath, [`${bundlePath}.hbc`], { encoding: 'utf8' });
 }

@@ -5,9 +5,11 @@ import { AppDriver } from './support/AppDriver';
 import { test } from './support/fixtures';
 import { APP_STATES } from './support/states';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 async function listSeriousViolations(page) {
+  // A dialog that is still fading in has too little contrast.
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ effect }) => effect.getTiming().iterations === Infinity),
+  );
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import XIcon from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -54,14 +54,7 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
-export function Sheet({
-  isOpen,
-  onClose,
-  title,
-  action,
-  maxHeightShare = 1,
-  children,
-}: SheetProps) {
+function SheetModal({ isOpen, onClose, title, action, maxHeightShare = 1, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
@@ -71,19 +64,18 @@ export function Sheet({
     return isOpen;
   });
 
+  // Also runs once the sheet has opened, since the library ignores a dismissal before that.
+  const dismissIfClosed = useStableCallback(() => {
+    if (!isOpen) modalRef.current?.dismiss();
+  });
+
+  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => dismissIfClosed(), [isOpen, dismissIfClosed]);
   useEffect(() => {
-    if (!isOpen) return undefined;
-    const modal = modalRef.current;
-    modal?.present();
-    const backSubscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', handleDismiss)
-        : undefined;
-    return () => {
-      backSubscription?.remove();
-      modal?.dismiss();
-    };
-  }, [isOpen, handleDismiss]);
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleDismiss);
+    return () => subscription.remove();
+  }, [handleDismiss]);
 
   return (
     <BottomSheetModal
@@ -92,6 +84,7 @@ export function Sheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       onDismiss={handleDismiss}
+      onChange={dismissIfClosed}
       topInset={insets.top}
       stackBehavior="push"
       maxDynamicContentSize={(frame.height - insets.top - SPACING.medium) * maxHeightShare}
@@ -121,6 +114,17 @@ export function Sheet({
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet controlled by `isOpen`. Each opening mounts a new modal, because one that is
+ * dismissed after it has closed by itself never presents again.
+ */
+export function Sheet(props: SheetProps) {
+  const [{ wasOpen, openingCount }, setHistory] = useState({ wasOpen: false, openingCount: 0 });
+  if (props.isOpen !== wasOpen)
+    setHistory({ wasOpen: props.isOpen, openingCount: openingCount + Number(props.isOpen) });
+  return openingCount > 0 && <SheetModal key={openingCount} {...props} />;
 }
 
 const useStyles = createStylesHook((colors) => ({

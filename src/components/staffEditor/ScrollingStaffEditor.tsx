@@ -97,6 +97,7 @@ export function ScrollingStaffEditor({
         <ScrollView
           ref={scrollViewRef}
           testID="score-scroller"
+          tabIndex={0}
           horizontal
           bounces={false}
           keyboardShouldPersistTaps="always"

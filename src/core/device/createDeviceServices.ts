@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Services } from '../services';
 import { createDeviceAudioOutput } from './deviceAudioOutput';
@@ -11,7 +11,7 @@ import { loadDeviceFont } from './loadDeviceFont';
 export function createDeviceServices(): Services {
   return {
     fileSystem: deviceFileSystem,
-    keyValueStorage: AsyncStorage,
+    keyValueStorage: createAsyncStorage('cambiata'),
     audioOutput: createDeviceAudioOutput(),
     shareSheet: deviceShareSheet,
     filePicker: deviceFilePicker,

@@ -1,3 +1,4 @@
+import { TurboModuleRegistry } from 'react-native';
 import type { AudioContext } from 'react-native-audio-api';
 
 import type { AudioOutput } from '../services';
@@ -9,7 +10,9 @@ export function createDeviceAudioOutput(): AudioOutput {
 
   return {
     async acquireContext() {
-      // The library throws on import when its native module is missing.
+      // Without its native module the library throws on import, which Metro treats as fatal.
+      if (!TurboModuleRegistry.get('AudioAPIModule'))
+        throw new Error('native module "AudioAPIModule" is not linked');
       const audio = await import('react-native-audio-api');
       if (!context) {
         context = new audio.AudioContext();

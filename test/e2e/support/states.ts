@@ -47,14 +47,14 @@ async function pauseInBarTwo(app: AppDriver): Promise<void> {
   await app.tapButtons('Pause');
 }
 
-/** Makes the search yield at once, and keeps it from resuming. */
+/** Makes the search yield at once, and keeps it from resuming. The accessibility scan keeps its timers. */
 async function stallSearch(app: AppDriver): Promise<void> {
   await app.createExercise(5);
   await app.page.evaluate(`{
     const [readClock, startTimer] = [Date.now, setTimeout];
     let skewMs = 0;
     Date.now = () => readClock() + (skewMs += 5);
-    window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : startTimer(callback, delayMs));
+    window.setTimeout = (callback, delayMs) => (delayMs === 0 && !window.axe ? 0 : startTimer(callback, delayMs));
   }`);
   await app.tapButtons('Finish my line');
 }
