@@ -5,6 +5,9 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import { TextEncoder } from '@exodus/bytes/encoding-lite.js';
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 
+// Loads the decoder now. Loaded after `atob` is defined, it would call that and recurse.
+fromBase64('');
+
 function getRandomValues(bytes: Uint8Array): Uint8Array {
   bytes.set(bytes.map(() => Math.random() * 256));
   return bytes;

@@ -41,7 +41,7 @@ test('"Write it" writes the hinted suspension', async ({ app }) => {
 test('one tap applies the previewed fix', async ({ app, page }) => {
   const staff = await app.createExercise(1);
   await staff.writeLine('D5 | C5 | B4');
-  await expect(page.getByTestId('preview-note')).toBeVisible();
+  await expect(page.getByTestId('suggested-note')).toBeVisible();
 
   await app.tapButtons('Use C5');
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
@@ -16,7 +17,7 @@ interface ContourChartProps extends Size {
   cantusColor?: ColorName;
 }
 
-export function ContourChart({
+export const ContourChart = memo(function ContourChart({
   cantus,
   notes = [],
   findings = [],
@@ -51,6 +52,6 @@ export function ContourChart({
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ chart: { pointerEvents: 'none' } });

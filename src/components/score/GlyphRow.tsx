@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { TIE } from '../../config/engraving';
 import type { ColorName } from '../../config/theme';
 import { sumBy } from '../../core/collections';
@@ -32,13 +30,11 @@ export function GlyphRow({ names, staffSpace, color = 'text', isTied }: GlyphRow
     shapes.push(createTieCurve({ x: TIE.insetX * 2, y }, getX(1) + TIE.insetX / 2, 1, color));
   const depth = isTied ? TIE_DEPTH : Math.max(...glyphs.map(({ bottom }) => bottom));
   return (
-    <View aria-hidden>
-      <ShapeCanvas
-        shapes={shapes}
-        width={getX(glyphs.length) - gap}
-        height={y + depth}
-        staffSpace={staffSpace}
-      />
-    </View>
+    <ShapeCanvas
+      shapes={shapes}
+      width={getX(glyphs.length) - gap}
+      height={y + depth}
+      staffSpace={staffSpace}
+    />
   );
 }

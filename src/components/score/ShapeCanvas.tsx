@@ -1,9 +1,11 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { Circle, Path, Rect, Svg } from 'react-native-svg';
 import { shallowEqual } from 'react-redux';
 
-import { OPACITIES, type Colors } from '../../config/theme';
+import { OPACITIES } from '../../config/theme';
 import type { Shape } from '../../core/engraving/shapes';
+import { commonStyles } from '../controls/commonStyles';
 import { useColors } from '../hooks/useTheme';
 
 interface ShapeCanvasProps {
@@ -13,37 +15,26 @@ interface ShapeCanvasProps {
   height: number;
   /** Points to the staff space. */
   staffSpace: number;
+  /** When given, the canvas lies over its parent, this many staff spaces from the left. */
+  left?: number;
+  testID?: string;
 }
 
-function renderShape(shape: Shape, index: number, colors: Colors) {
+const ShapeElement = memo(function ShapeElement(shape: Shape) {
+  const colors = useColors();
   const color = colors[shape.color];
   switch (shape.kind) {
     case 'glyph':
-      return (
-        <Path
-          key={index}
-          d={shape.glyph.path}
-          transform={[1, 0, 0, 1, shape.x, shape.y]}
-          fill={color}
-        />
-      );
+      return <Path d={shape.glyph.path} transform={[1, 0, 0, 1, shape.x, shape.y]} fill={color} />;
     case 'path':
-      return <Path key={index} d={shape.path} fill={color} />;
+      return <Path d={shape.path} fill={color} />;
     case 'rectangle':
       return (
-        <Rect
-          key={index}
-          x={shape.x}
-          y={shape.y}
-          width={shape.width}
-          height={shape.height}
-          fill={color}
-        />
+        <Rect x={shape.x} y={shape.y} width={shape.width} height={shape.height} fill={color} />
       );
     case 'circle':
       return (
         <Circle
-          key={index}
           cx={shape.x}
           cy={shape.y}
           r={shape.radius}
@@ -55,6 +46,12 @@ function renderShape(shape: Shape, index: number, colors: Colors) {
         />
       );
   }
+});
+
+/** Keyed by geometry, an unchanged shape keeps its element when others come and go. */
+function getShapeKey(shape: Shape): string {
+  if (shape.kind === 'path') return shape.path;
+  return `${shape.kind === 'glyph' ? shape.glyph.width : shape.kind}:${shape.x}:${shape.y}`;
 }
 
 function arePropsEqual(
@@ -74,18 +71,27 @@ export const ShapeCanvas = memo(function ShapeCanvas({
   width,
   height,
   staffSpace,
+  left,
+  testID,
 }: ShapeCanvasProps) {
-  const colors = useColors();
   // react-native-svg truncates its size to whole points, which would rescale the drawing.
   const pointWidth = Math.ceil(width * staffSpace);
   const pointHeight = Math.ceil(height * staffSpace);
   return (
-    <Svg
-      width={pointWidth}
-      height={pointHeight}
-      viewBox={`0 0 ${pointWidth / staffSpace} ${pointHeight / staffSpace}`}
+    <View
+      aria-hidden
+      testID={testID}
+      style={left !== undefined && [commonStyles.overlay, { top: 0, left: left * staffSpace }]}
     >
-      {shapes.map((shape, index) => renderShape(shape, index, colors))}
-    </Svg>
+      <Svg
+        width={pointWidth}
+        height={pointHeight}
+        viewBox={`0 0 ${pointWidth / staffSpace} ${pointHeight / staffSpace}`}
+      >
+        {shapes.map((shape) => (
+          <ShapeElement key={getShapeKey(shape)} {...shape} />
+        ))}
+      </Svg>
+    </View>
   );
 }, arePropsEqual);

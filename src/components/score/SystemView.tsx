@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CLEF_AREA_WIDTH } from '../../config/engraving';
@@ -8,7 +8,6 @@ import {
   type SystemLayout,
 } from '../../core/engraving/layoutScore';
 import type { Staves } from '../../core/engraving/staves';
-import { commonStyles } from '../controls/commonStyles';
 import { createStylesHook } from '../hooks/useTheme';
 import { ShapeCanvas } from './ShapeCanvas';
 
@@ -20,16 +19,28 @@ export interface SystemProps {
 }
 
 /** Staff lines are views under the bars, so that they have no seams at the barlines. */
-function StaffLines({ staves, staffSpace }: { staves: Staves; staffSpace: number }) {
+const StaffLines = memo(function StaffLines({
+  middleY,
+  staffSpace,
+}: {
+  middleY: number;
+  staffSpace: number;
+}) {
   const styles = useStyles();
-  return createStaffLines(staves, 0).map(({ y, height }, index) => (
+  return createStaffLines(middleY, 0).map(({ y, height }) => (
     <View
-      key={index}
+      key={y}
       style={[
         styles.staffLine,
         { top: y * staffSpace, height: Math.max(1, Math.floor(height * staffSpace)) },
       ]}
     />
+  ));
+});
+
+function renderStaffLines({ staffs }: Staves, staffSpace: number) {
+  return staffs.map(({ middleY }) => (
+    <StaffLines key={middleY} middleY={middleY} staffSpace={staffSpace} />
   ));
 }
 
@@ -38,15 +49,14 @@ export function ClefArea({ layout, staffSpace }: Omit<SystemProps, 'system'>) {
     <View
       style={{ width: CLEF_AREA_WIDTH * staffSpace, height: layout.staves.height * staffSpace }}
     >
-      <StaffLines staves={layout.staves} staffSpace={staffSpace} />
-      <View style={commonStyles.overlay}>
-        <ShapeCanvas
-          shapes={layout.clefShapes}
-          width={CLEF_AREA_WIDTH}
-          height={layout.staves.height}
-          staffSpace={staffSpace}
-        />
-      </View>
+      {renderStaffLines(layout.staves, staffSpace)}
+      <ShapeCanvas
+        shapes={layout.clefShapes}
+        left={0}
+        width={CLEF_AREA_WIDTH}
+        height={layout.staves.height}
+        staffSpace={staffSpace}
+      />
     </View>
   );
 }
@@ -62,20 +72,17 @@ export function SystemView({ layout, system, staffSpace, underlay, children }: S
   return (
     <View style={{ width: system.width * staffSpace, height: height * staffSpace }}>
       {underlay}
-      <StaffLines staves={layout.staves} staffSpace={staffSpace} />
+      {renderStaffLines(layout.staves, staffSpace)}
       {system.bars.map(({ bar, x, width, overhang, shapes }) => (
-        <View
+        <ShapeCanvas
           key={bar}
           testID={`bar-${bar}`}
-          style={[commonStyles.overlay, { left: x * staffSpace }]}
-        >
-          <ShapeCanvas
-            shapes={shapes}
-            width={width + overhang}
-            height={height}
-            staffSpace={staffSpace}
-          />
-        </View>
+          shapes={shapes}
+          left={x}
+          width={width + overhang}
+          height={height}
+          staffSpace={staffSpace}
+        />
       ))}
       {children}
     </View>

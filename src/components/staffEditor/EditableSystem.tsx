@@ -24,7 +24,7 @@ export function EditableSystem(props: EditableSystemProps) {
     <SystemView {...systemProps} underlay={underlay}>
       {showLabels && <StaffLabels {...systemProps} />}
       {suggestedNotes?.map((note) => (
-        <PreviewNote key={note.id} {...systemProps} note={note} avoidsOverlap />
+        <PreviewNote key={note.id} {...systemProps} note={note} isSuggestion />
       ))}
       <InputLayer {...props} />
     </SystemView>

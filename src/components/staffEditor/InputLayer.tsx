@@ -1,14 +1,14 @@
 import { useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { createPreviewNote } from '../../core/input/noteInput';
 import { formatPitch } from '../../core/music/pitch';
 import { AccessibleSlots } from './AccessibleSlots';
+import { GestureSurface } from './GestureSurface';
 import { PreviewLabel } from './PreviewLabel';
 import { PreviewNote } from './PreviewNote';
 import type { EditableSystemProps } from './staffEditing';
-import { useStaffGestures } from './useStaffGestures';
+import { useStaffTouches } from './useStaffTouches';
 
 /** Receives input over a system. The preview is its own state, so a drag re-renders no bar. */
 export function InputLayer(props: EditableSystemProps) {
@@ -19,7 +19,7 @@ export function InputLayer(props: EditableSystemProps) {
   const lowerArea = { top: dividerY, bottom: 0 };
   const [lineArea, cantusArea] =
     score.position === 'above' ? [upperArea, lowerArea] : [lowerArea, upperArea];
-  const { gesture, preview } = useStaffGestures(props, lineArea.top);
+  const { handlers, preview } = useStaffTouches(props, lineArea.top);
   const previewProps = preview && {
     layout,
     system,
@@ -39,12 +39,11 @@ export function InputLayer(props: EditableSystemProps) {
           style={[styles.area, cantusArea]}
         />
       )}
-      <GestureDetector gesture={gesture} touchAction="pan-x">
-        <View testID="line-staff" collapsable={false} style={[styles.area, lineArea]}>
-          <AccessibleSlots {...slotProps} />
-        </View>
-      </GestureDetector>
-      {previewProps && <PreviewNote {...previewProps} />}
+      <View testID="line-staff" style={[styles.area, lineArea]}>
+        <AccessibleSlots {...slotProps} />
+        <GestureSurface {...handlers} />
+      </View>
+      {previewProps && <PreviewNote {...previewProps} isSolid={preview.isReleased} />}
       {previewProps && <PreviewLabel {...previewProps} visibleRange={preview.visibleRange} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { Animated, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { OVERVIEW_STRIP_HEIGHT } from '../../config/layout';
@@ -32,6 +32,7 @@ export function OverviewStrip({
 }: OverviewStripProps) {
   const styles = useStyles();
   const [{ width }, handleLayout] = useMeasuredSize();
+  const notes = useDeferredValue(counterpoint.notes);
   const scale = width / contentWidth;
   const translateX = useMemo(() => Animated.multiply(scrollX, scale), [scrollX, scale]);
   const handleTouch = ({ nativeEvent }: GestureResponderEvent) =>
@@ -55,7 +56,7 @@ export function OverviewStrip({
       />
       <ContourChart
         cantus={getCantus(counterpoint)}
-        notes={counterpoint.notes}
+        notes={notes}
         findings={findings}
         width={width}
         height={OVERVIEW_STRIP_HEIGHT}

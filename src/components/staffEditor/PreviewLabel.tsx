@@ -12,7 +12,7 @@ import { AppText } from '../controls/AppText';
 import { commonStyles } from '../controls/commonStyles';
 import { createStylesHook } from '../hooks/useTheme';
 import type { SystemProps } from '../score/SystemView';
-import type { PointerPreview } from './useStaffGestures';
+import type { PointerPreview } from './useStaffTouches';
 
 interface PreviewLabelProps extends SystemProps {
   note: Note;

@@ -15,15 +15,23 @@ import type { SystemProps } from '../score/SystemView';
 
 interface PreviewNoteProps extends SystemProps {
   note: Note;
-  /** Stands beside a written note that it would overlap, as in a chord of a second. */
-  avoidsOverlap?: boolean;
+  /** A hint or a fix stands beside a written note that it would overlap, as in a chord of a second. */
+  isSuggestion?: boolean;
+  isSolid?: boolean;
 }
 
 /** A translucent note: the one under the pointer, a hint or a fix. */
-export function PreviewNote({ layout, system, staffSpace, note, avoidsOverlap }: PreviewNoteProps) {
+export function PreviewNote({
+  layout,
+  system,
+  staffSpace,
+  note,
+  isSuggestion,
+  isSolid,
+}: PreviewNoteProps) {
   const slotX = findTickX(system, getStartTick(note));
   if (slotX === undefined || note.isRest) return null;
-  const writtenNote = avoidsOverlap && findNoteAt(layout.score.line.notes, getStartTick(note));
+  const writtenNote = isSuggestion && findNoteAt(layout.score.line.notes, getStartTick(note));
   const x =
     writtenNote && Math.abs(writtenNote.step - note.step) <= 1
       ? slotX + getMarkRadius(note) + getNoteheadRadius(note)
@@ -36,13 +44,13 @@ export function PreviewNote({ layout, system, staffSpace, note, avoidsOverlap }:
   ];
   return (
     <View
-      testID="preview-note"
+      testID={isSuggestion ? 'suggested-note' : 'preview-note'}
       style={[
         commonStyles.overlay,
         {
           left: (x - PREVIEW_NOTE_HALF_WIDTH) * staffSpace,
           top: 0,
-          opacity: OPACITIES.previewNote,
+          opacity: isSolid ? 1 : OPACITIES.previewNote,
         },
       ]}
     >

@@ -65,15 +65,13 @@ export interface ScoreLayout {
   readonly systems: readonly SystemLayout[];
 }
 
-export function createStaffLines({ staffs }: Staves, width: number): RectangleShape[] {
-  return staffs.flatMap(({ middleY }) =>
-    createRange(-STAFF_HALF_HEIGHT, STAFF_HALF_HEIGHT).map((offset) =>
-      createHorizontalLine(
-        { x: 0, y: middleY + offset },
-        width,
-        METRICS.staffLineThickness,
-        'staffLine',
-      ),
+export function createStaffLines(middleY: number, width: number): RectangleShape[] {
+  return createRange(-STAFF_HALF_HEIGHT, STAFF_HALF_HEIGHT).map((offset) =>
+    createHorizontalLine(
+      { x: 0, y: middleY + offset },
+      width,
+      METRICS.staffLineThickness,
+      'staffLine',
     ),
   );
 }

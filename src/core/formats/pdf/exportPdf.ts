@@ -1,4 +1,4 @@
-import * as fontkit from '@cantoo/fontkit';
+import { create as createFont, type Font } from '@cantoo/fontkit';
 import { PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
 
 import { APP_NAME } from '../../../config/app';
@@ -17,6 +17,17 @@ export interface PdfOptions {
   readonly showFigures?: boolean;
 }
 
+/**
+ * Opens a font that maps characters straight to glyphs. The scripts that the fonts cover need no
+ * OpenType shaping, which would take most of an export's time.
+ */
+function openUnshapedFont(bytes: Uint8Array): Font {
+  const font = createFont(bytes) as Font;
+  return Object.assign(font, {
+    layout: (text: string) => ({ glyphs: font.glyphsForString(text) }),
+  });
+}
+
 function canDrawText(text: string, font: PDFFont): boolean {
   const codePoints = new Set<number | undefined>(font.getCharacterSet());
   return [...text].every(
@@ -30,7 +41,7 @@ export async function exportPdf(
   { findings, showFigures = true }: PdfOptions = {},
 ): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
-  pdf.registerFontkit(fontkit);
+  pdf.registerFontkit({ create: openUnshapedFont });
   pdf.setTitle(exercise.title);
   pdf.setCreator(APP_NAME);
   const embedFont = async (name: FontName) =>

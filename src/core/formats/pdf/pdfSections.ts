@@ -111,10 +111,9 @@ function writeSystem(
         PDF_STAFF_SPACE,
       );
   };
-  drawShapes(
-    [...createStaffLines(layout.staves, CLEF_AREA_WIDTH + system.width), ...layout.clefShapes],
-    0,
-  );
+  for (const { middleY } of layout.staves.staffs)
+    drawShapes(createStaffLines(middleY, CLEF_AREA_WIDTH + system.width), 0);
+  drawShapes(layout.clefShapes, 0);
   for (const bar of system.bars) drawShapes(bar.shapes, CLEF_AREA_WIDTH + bar.x);
 
   for (const { x, labels } of columns) {
