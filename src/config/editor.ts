@@ -7,9 +7,6 @@ export const SEARCH_PROGRESS_DELAY_MS = 200;
 export const NOTICE_DURATION_MS = 3500;
 export const LONG_PRESS_DURATION_MS = 500;
 
-/** A touch on an empty slot may rest this long and still write on release. */
-export const MAX_TAP_DURATION_MS = 60_000;
-
 /** Points that a touch moves before it becomes a pitch drag or a sideways scroll. */
 export const DRAG_ACTIVATION_DISTANCE = 6;
 export const SCROLL_ACTIVATION_DISTANCE = 10;

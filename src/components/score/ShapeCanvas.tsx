@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Circle, Path, Rect, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 import { shallowEqual } from 'react-redux';
 
 import { OPACITIES } from '../../config/theme';
+import { mergeShapes } from '../../core/engraving/mergeShapes';
 import type { Shape } from '../../core/engraving/shapes';
 import { commonStyles } from '../controls/commonStyles';
 import { useColors } from '../hooks/useTheme';
@@ -18,40 +19,6 @@ interface ShapeCanvasProps {
   /** When given, the canvas lies over its parent, this many staff spaces from the left. */
   left?: number;
   testID?: string;
-}
-
-const ShapeElement = memo(function ShapeElement(shape: Shape) {
-  const colors = useColors();
-  const color = colors[shape.color];
-  switch (shape.kind) {
-    case 'glyph':
-      return <Path d={shape.glyph.path} transform={[1, 0, 0, 1, shape.x, shape.y]} fill={color} />;
-    case 'path':
-      return <Path d={shape.path} fill={color} />;
-    case 'rectangle':
-      return (
-        <Rect x={shape.x} y={shape.y} width={shape.width} height={shape.height} fill={color} />
-      );
-    case 'circle':
-      return (
-        <Circle
-          cx={shape.x}
-          cy={shape.y}
-          r={shape.radius}
-          stroke={color}
-          strokeWidth={shape.strokeWidth}
-          strokeDasharray={shape.dash}
-          fill={shape.fill ? colors[shape.fill] : 'none'}
-          fillOpacity={OPACITIES.markFill}
-        />
-      );
-  }
-});
-
-/** Keyed by geometry, an unchanged shape keeps its element when others come and go. */
-function getShapeKey(shape: Shape): string {
-  if (shape.kind === 'path') return shape.path;
-  return `${shape.kind === 'glyph' ? shape.glyph.width : shape.kind}:${shape.x}:${shape.y}`;
 }
 
 function arePropsEqual(
@@ -74,6 +41,7 @@ export const ShapeCanvas = memo(function ShapeCanvas({
   left,
   testID,
 }: ShapeCanvasProps) {
+  const colors = useColors();
   // react-native-svg truncates its size to whole points, which would rescale the drawing.
   const pointWidth = Math.ceil(width * staffSpace);
   const pointHeight = Math.ceil(height * staffSpace);
@@ -88,8 +56,23 @@ export const ShapeCanvas = memo(function ShapeCanvas({
         height={pointHeight}
         viewBox={`0 0 ${pointWidth / staffSpace} ${pointHeight / staffSpace}`}
       >
-        {shapes.map((shape) => (
-          <ShapeElement key={getShapeKey(shape)} {...shape} />
+        {shapes
+          .filter((shape) => shape.kind === 'circle')
+          .map(({ x, y, radius, color, strokeWidth, dash, fill }, index) => (
+            <Circle
+              key={index}
+              cx={x}
+              cy={y}
+              r={radius}
+              stroke={colors[color]}
+              strokeWidth={strokeWidth}
+              strokeDasharray={dash}
+              fill={fill ? colors[fill] : 'none'}
+              fillOpacity={OPACITIES.markFill}
+            />
+          ))}
+        {mergeShapes(shapes).map((shape) => (
+          <Path key={shape.key} d={shape.path} fill={colors[shape.color]} />
         ))}
       </Svg>
     </View>

@@ -2,70 +2,52 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
-  useCompetingGestures,
   useHoverGesture,
   usePanGesture,
   useSimultaneousGestures,
-  useTapGesture,
 } from 'react-native-gesture-handler';
 
-import {
-  DRAG_ACTIVATION_DISTANCE,
-  MAX_TAP_DURATION_MS,
-  SCROLL_ACTIVATION_DISTANCE,
-} from '../../config/editor';
+import { DRAG_ACTIVATION_DISTANCE, SCROLL_ACTIVATION_DISTANCE } from '../../config/editor';
 import type { Point } from '../../core/engraving/shapes';
-import { commonStyles } from '../controls/commonStyles';
 
 export interface GestureHandlers {
   onTouchStart: (point: Point) => void;
   onDrag: (point: Point) => void;
-  /** A tap or a vertical drag has ended. A sideways drag, which scrolls, never calls this. */
-  onRelease: (event: { canceled: boolean }) => void;
+  /** The finger has lifted after a tap or a vertical drag. A sideways drag never calls this. */
+  onRelease: () => void;
   /** Called for every touch, before or after `onRelease`. */
   onTouchEnd: () => void;
   onHover: (point: Point) => void;
   onHoverEnd: () => void;
 }
 
-/** Fills its parent. Every render reconfigures the native gestures, so the handlers must be stable. */
+/** Every render reconfigures the native gestures, so the handlers must be stable. */
 export const GestureSurface = memo(function GestureSurface({
-  onTouchStart,
-  onDrag,
-  onRelease,
-  onTouchEnd,
-  onHover,
-  onHoverEnd,
-}: GestureHandlers) {
+  height,
+  ...handlers
+}: GestureHandlers & { height: number }) {
   // Without runOnJS, the callbacks would run as worklets on the UI thread.
   const pan = usePanGesture({
     runOnJS: true,
-    testID: 'staff-pan',
     maxPointers: 1,
     activeOffsetY: [-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE],
     failOffsetX: [-SCROLL_ACTIVATION_DISTANCE, SCROLL_ACTIVATION_DISTANCE],
-    onBegin: onTouchStart,
-    onActivate: onDrag,
-    onUpdate: onDrag,
-    onDeactivate: onRelease,
-    onFinalize: onTouchEnd,
-  });
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDuration: MAX_TAP_DURATION_MS,
-    maxDeltaX: SCROLL_ACTIVATION_DISTANCE,
-    onDeactivate: onRelease,
+    onBegin: handlers.onTouchStart,
+    onActivate: handlers.onDrag,
+    onUpdate: handlers.onDrag,
+    // A pan that has not activated still reports its touches, until it fails or is cancelled.
+    onTouchesUp: handlers.onRelease,
+    onFinalize: handlers.onTouchEnd,
   });
   const hover = useHoverGesture({
     runOnJS: true,
-    onBegin: onHover,
-    onUpdate: onHover,
-    onFinalize: onHoverEnd,
+    onBegin: handlers.onHover,
+    onUpdate: handlers.onHover,
+    onFinalize: handlers.onHoverEnd,
   });
-  const gesture = useSimultaneousGestures(useCompetingGestures(pan, tap), hover);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
-      <View collapsable={false} style={commonStyles.fill} />
+    <GestureDetector gesture={useSimultaneousGestures(pan, hover)} touchAction="pan-x">
+      <View collapsable={false} style={{ height }} />
     </GestureDetector>
   );
 });

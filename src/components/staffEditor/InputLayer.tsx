@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { createPreviewNote } from '../../core/input/noteInput';
@@ -10,22 +10,44 @@ import { PreviewNote } from './PreviewNote';
 import type { EditableSystemProps } from './staffEditing';
 import { useStaffTouches } from './useStaffTouches';
 
-/** Receives input over a system. The preview is its own state, so a drag re-renders no bar. */
-export function InputLayer(props: EditableSystemProps) {
+/** The preview is this component's own state, so a drag re-renders no bar. */
+function TouchLayer({
+  area,
+  ...props
+}: EditableSystemProps & { area: { top: number; height: number } }) {
   const { layout, system, staffSpace, editing } = props;
-  const { score, staves } = layout;
+  const { handlers, preview, isReleased } = useStaffTouches(props, area.top);
+  const { line } = layout.score;
+  const note = useMemo(
+    () => preview && createPreviewNote(line, preview.slot, preview.step, editing.inputDuration),
+    [line, preview, editing.inputDuration],
+  );
+  const systemProps = { layout, system, staffSpace };
+  return (
+    <>
+      <View style={[styles.area, area]}>
+        <GestureSurface height={area.height} {...handlers} />
+      </View>
+      {note && <PreviewNote {...systemProps} note={note} isSolid={isReleased} />}
+      {note && preview && (
+        <PreviewLabel {...systemProps} note={note} visibleRange={preview.visibleRange} />
+      )}
+    </>
+  );
+}
+
+/** Receives input over a system: on the line's staff to write, and on the cantus to explain. */
+export function InputLayer(props: EditableSystemProps) {
+  const {
+    layout: { score, staves },
+    staffSpace,
+    editing,
+  } = props;
   const dividerY = (score.cantus ? staves.figureY : staves.height) * staffSpace;
   const upperArea = { top: 0, height: dividerY };
-  const lowerArea = { top: dividerY, bottom: 0 };
+  const lowerArea = { top: dividerY, height: staves.height * staffSpace - dividerY };
   const [lineArea, cantusArea] =
     score.position === 'above' ? [upperArea, lowerArea] : [lowerArea, upperArea];
-  const { handlers, preview } = useStaffTouches(props, lineArea.top);
-  const previewProps = preview && {
-    layout,
-    system,
-    staffSpace,
-    note: createPreviewNote(score.line, preview.slot, preview.step, editing.inputDuration),
-  };
   // The slots draw nothing, so they update after the notes are on screen.
   const slotProps = useDeferredValue(props);
 
@@ -41,10 +63,8 @@ export function InputLayer(props: EditableSystemProps) {
       )}
       <View testID="line-staff" style={[styles.area, lineArea]}>
         <AccessibleSlots {...slotProps} />
-        <GestureSurface {...handlers} />
       </View>
-      {previewProps && <PreviewNote {...previewProps} isSolid={preview.isReleased} />}
-      {previewProps && <PreviewLabel {...previewProps} visibleRange={preview.visibleRange} />}
+      <TouchLayer {...props} area={lineArea} />
     </>
   );
 }

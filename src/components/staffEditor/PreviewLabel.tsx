@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { PREVIEW_LABEL } from '../../config/editor';
@@ -20,7 +21,7 @@ interface PreviewLabelProps extends SystemProps {
 }
 
 /** Names the note under the finger, above it and within the visible part of the score. */
-export function PreviewLabel({
+export const PreviewLabel = memo(function PreviewLabel({
   layout,
   system,
   staffSpace,
@@ -41,7 +42,7 @@ export function PreviewLabel({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   label: {

@@ -13,8 +13,6 @@ import type { EditableSystemProps } from './staffEditing';
 
 export interface PointerPreview extends StaffTarget {
   readonly visibleRange: { left: number; right: number };
-  /** True from the release until the score has been engraved again. */
-  readonly isReleased?: boolean;
 }
 
 function runAfterNextFrame(callback: () => void): void {
@@ -35,9 +33,10 @@ interface ActiveTouch {
 export function useStaffTouches(
   { layout, system, staffSpace, editing, getVisibleRange }: EditableSystemProps,
   surfaceTop: number,
-): { handlers: GestureHandlers; preview: PointerPreview | undefined } {
+) {
   const { haptics } = useRuntime();
   const [preview, setPreview] = useState<PointerPreview>();
+  const [releasedPreview, setReleasedPreview] = useState<PointerPreview>();
   const touchRef = useRef<ActiveTouch>(undefined);
   const longPressTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const cancelLongPress = useCallback(() => clearTimeout(longPressTimerRef.current), []);
@@ -94,14 +93,14 @@ export function useStaffTouches(
     showPreview({ slot: touch.start.slot, step, isOnNotehead: false });
   });
 
-  const onRelease = useStableCallback(({ canceled }: { canceled: boolean }) => {
+  const onRelease = useStableCallback(() => {
     const touch = touchRef.current;
     touchRef.current = undefined;
-    if (!touch || canceled) return;
+    if (!touch) return;
     const { slot } = touch.start;
     if (slot.note?.step === touch.step) return editing.onSelectNote(slot.note);
     // The preview turns solid at once, so the note does not wait for the heavier edit.
-    setPreview((current) => current && { ...current, isReleased: true });
+    setReleasedPreview(preview);
     runAfterNextFrame(() => submitEdit(createSlotEdit(slot, touch.step, editing.inputDuration)));
   });
 
@@ -117,8 +116,13 @@ export function useStaffTouches(
 
   const onHoverEnd = useStableCallback(() => runAfterNextFrame(hideIdlePreview));
 
-  return {
-    handlers: { onTouchStart, onDrag, onRelease, onTouchEnd, onHover, onHoverEnd },
-    preview,
+  const handlers: GestureHandlers = {
+    onTouchStart,
+    onDrag,
+    onRelease,
+    onTouchEnd,
+    onHover,
+    onHoverEnd,
   };
+  return { handlers, preview, isReleased: preview === releasedPreview };
 }

@@ -5,6 +5,7 @@ import { getBarStartTick, getOnset } from '../music/duration';
 import { clampNumber } from '../numbers';
 import type { AudioOutput } from '../services';
 import type { Settings } from '../storage/settings';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import type { AudioGraph } from './audioGraph';
 import { createPassage, type Passage } from './passage';
 import { SampleCache } from './SampleCache';
@@ -184,6 +185,8 @@ export class AudioEngine {
     this.cancelSchedule();
     this.requestedSchedule = schedule;
     try {
+      // Creating the context blocks the thread, so the edit that caused this sound is drawn first.
+      if (!this.graph) await yieldToEventLoop();
       this.graph = await this.output.acquireContext();
       await this.graph.resume();
       if (this.requestedSchedule === schedule)

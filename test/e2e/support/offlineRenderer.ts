@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS } from '../../../src/config/settings';
 import { createRange, getItem } from '../../../src/core/collections';
 import { parseCounterpoint, type CounterpointNotation } from '../../../src/core/exercise/notation';
 import { AudioEngine } from '../../../src/core/playback/AudioEngine';
+import type { AudioGraph } from '../../../src/core/playback/audioGraph';
 import type { AudioOutput } from '../../../src/core/services';
 import type { Settings } from '../../../src/core/storage/settings';
 
@@ -34,7 +35,7 @@ export async function renderPlayback({
   context.resume = async () => undefined;
   const decodings: Promise<AudioBuffer>[] = [];
   const output: AudioOutput = {
-    acquireContext: async () => context,
+    acquireContext: async () => context as unknown as AudioGraph,
     loadSample: (name) => getItem(decodings, decodings.push(decodeSample(context, name)) - 1),
     setInterruptionListener: () => undefined,
   };

@@ -58,5 +58,5 @@ export async function exportPdf(
   );
   writeScore(writer, fonts, exercise, findings ?? [], showFigures);
   if (findings) writeFindings(writer, fonts, findings);
-  return pdf.save({ objectsPerTick: Infinity });
+  return pdf.save({ objectsPerTick: Infinity, useObjectStreams: false });
 }

@@ -40,7 +40,11 @@ function getGlyphObject(page: PDFPage, { glyph, color }: GlyphShape): PDFName {
       borderColor: undefined,
       borderWidth: 0,
     });
-    const form = context.formXObject(operators, {
+    // Left uncompressed: each deflate call has a fixed cost that outweighs these few bytes.
+    const form = context.stream(operators.join('\n'), {
+      Type: 'XObject',
+      Subtype: 'Form',
+      Resources: {},
       BBox: [-1, -glyph.bottom - 1, glyph.width + 1, 1 - glyph.top],
     });
     name = page.node.newXObject('Glyph', context.register(form));
