@@ -30,7 +30,7 @@ export default defineConfig(
   globalIgnores(['android', 'ios', 'build', 'coverage', 'test-results']),
   js.configs.recommended,
   typescript.configs.strict,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  { rules: { curly: ['error', 'multi-line'], eqeqeq: 'error', 'no-nested-ternary': 'error' } },
   {
     files: ['*.config.js'],
     languageOptions: { globals: globals.node },

@@ -13,6 +13,8 @@ export const SCROLL_ACTIVATION_DISTANCE = 10;
 
 /** Points kept between a revealed slot and the edge of the visible score. */
 export const REVEAL_MARGIN = 28;
+/** The share of the spare width that lies before a revealed slot, showing what leads up to it. */
+export const REVEAL_LEADING_SHARE = 0.56;
 export const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** In staff spaces. */

@@ -7,6 +7,7 @@ export const MAX_SHEET_WIDTH = 520;
 
 /** A window at least this large in both directions is laid out as a tablet. */
 export const MIN_TABLET_SIZE = 600;
+export const MIN_REGULAR_PHONE_WIDTH = 390;
 
 /** Below this height a phone's findings collapse to one line. */
 export const MIN_FULL_EDITOR_HEIGHT = 740;

@@ -38,8 +38,8 @@ const StaffLines = memo(function StaffLines({
   ));
 });
 
-function renderStaffLines({ staffs }: Staves, staffSpace: number) {
-  return staffs.map(({ middleY }) => (
+function renderStaffLines({ orderedStaves }: Staves, staffSpace: number) {
+  return orderedStaves.map(({ middleY }) => (
     <StaffLines key={middleY} middleY={middleY} staffSpace={staffSpace} />
   ));
 }

@@ -1,8 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { commonStyles } from '../controls/commonStyles';
-
 /**
  * Receives a hardware keyboard through a focused text field that is never seen, since React
  * Native has no key events on both platforms. Mounting it takes the focus.
@@ -16,7 +14,7 @@ export const HardwareKeyInput = memo(function HardwareKeyInput({
     <View
       accessibilityElementsHidden
       importantForAccessibility="no-hide-descendants"
-      style={[commonStyles.overlay, styles.container]}
+      style={styles.container}
     >
       <TextInput
         aria-label="Keyboard note entry"
@@ -41,5 +39,5 @@ export const HardwareKeyInput = memo(function HardwareKeyInput({
 });
 
 const styles = StyleSheet.create({
-  container: { top: 0, width: 1, height: 1, opacity: 0, overflow: 'hidden' },
+  container: { position: 'absolute', top: 0, width: 1, height: 1, opacity: 0, overflow: 'hidden' },
 });

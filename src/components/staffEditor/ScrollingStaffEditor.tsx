@@ -7,7 +7,8 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 
-import { REVEAL_MARGIN, SCROLL_EVENT_INTERVAL_MS } from '../../config/editor';
+import { REVEAL_LEADING_SHARE, REVEAL_MARGIN, SCROLL_EVENT_INTERVAL_MS } from '../../config/editor';
+import { CLEF_AREA_WIDTH } from '../../config/engraving';
 import { STAFF_SPACES } from '../../config/layout';
 import { BORDER_WIDTH, SPACING } from '../../config/theme';
 import { getItem } from '../../core/collections';
@@ -49,6 +50,13 @@ export function ScrollingStaffEditor({
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
   const [scrollX] = useState(() => new Animated.Value(0));
+  const [clefEdgeOpacity] = useState(() =>
+    scrollX.interpolate({
+      inputRange: [0, REVEAL_MARGIN],
+      outputRange: [0, 1],
+      extrapolate: 'clamp',
+    }),
+  );
 
   const fittingStaffSpace =
     fillsHeight && paper.height > 0 ? paper.height / layout.staves.height : Infinity;
@@ -72,7 +80,8 @@ export function ScrollingStaffEditor({
     const isVisible =
       left >= offsetRef.current + REVEAL_MARGIN &&
       right <= offsetRef.current + viewportWidth - REVEAL_MARGIN;
-    if (!isVisible) scrollToOffset((left + right - viewportWidth) / 2, isAnimated);
+    const spareWidth = viewportWidth - (right - left);
+    if (!isVisible) scrollToOffset(left - spareWidth * REVEAL_LEADING_SHARE, isAnimated);
   });
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -118,12 +127,27 @@ export function ScrollingStaffEditor({
             })}
           />
         </ScrollView>
+        <Animated.View
+          style={[
+            commonStyles.overlay,
+            styles.clefEdge,
+            { left: SPACING.small + CLEF_AREA_WIDTH * staffSpace, opacity: clefEdgeOpacity },
+          ]}
+        />
       </View>
     </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  // Shows where the bars pass under the pinned clefs.
+  clefEdge: {
+    top: 0,
+    bottom: 0,
+    width: BORDER_WIDTH,
+    backgroundColor: colors.border,
+    boxShadow: `2px 0 5px ${colors.staffLine}`,
+  },
   paper: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -42,12 +42,12 @@ function WrappedSystems({
   const offsetRef = useRef(0);
 
   useReveal(editing.revealRequest, true, (tick, _, animated) => {
-    const systemHeight = layout.staves.height * STAFF_SPACE;
+    const systemHeight = layout.staves.height * STAFF_SPACE + SPACING.gutter;
     const top =
       layout.systems.findIndex((system) => findTickX(system, tick) !== undefined) * systemHeight;
     const y = clampNumber(
       offsetRef.current,
-      top + systemHeight + 2 * SPACING.gutter - viewport.height,
+      top + systemHeight + SPACING.gutter - viewport.height,
       top,
     );
     scrollViewRef.current?.scrollTo({ y, animated });
@@ -94,6 +94,6 @@ export function WrappedStaffEditor(props: WrappedStaffEditorProps) {
 
 const styles = StyleSheet.create({
   paper: { flex: 1, padding: 0, overflow: 'hidden' },
-  content: { padding: SPACING.gutter },
+  content: { padding: SPACING.gutter, gap: SPACING.gutter },
   system: { flexDirection: 'row' },
 });

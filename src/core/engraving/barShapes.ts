@@ -38,14 +38,14 @@ const OPEN_TIE_MARGIN = 0.15;
 
 export function createBarline(
   x: number,
-  { staffs }: Staves,
+  { orderedStaves }: Staves,
   thickness = INNER_BARLINE_THICKNESS,
   color: ColorName = 'staffLine',
 ): Shape {
   const overhang = STAFF_HALF_HEIGHT + METRICS.staffLineThickness / 2;
   return createVerticalLine(
-    { x, y: getItem(staffs, 0).middleY - overhang },
-    getItem(staffs, -1).middleY + overhang,
+    { x, y: getItem(orderedStaves, 0).middleY - overhang },
+    getItem(orderedStaves, -1).middleY + overhang,
     thickness,
     color,
   );
@@ -60,8 +60,8 @@ function createClosingBarlines(width: number, isFinal: boolean, staves: Staves):
   ];
 }
 
-function createTimeSignatures({ staffs }: Staves): Shape[] {
-  return staffs.map(({ middleY }) =>
+function createTimeSignatures({ orderedStaves }: Staves): Shape[] {
+  return orderedStaves.map(({ middleY }) =>
     createGlyph(GLYPHS.timeSigCutCommon, { x: TIME_SIGNATURE_X, y: middleY }, 'text'),
   );
 }

@@ -77,7 +77,7 @@ export function createStaffLines(middleY: number, width: number): RectangleShape
 }
 
 function createClefShapes(staves: Staves): Shape[] {
-  const clefs = staves.staffs.map(({ clef, middleY }) =>
+  const clefs = staves.orderedStaves.map(({ clef, middleY }) =>
     createGlyph(
       CLEF_GLYPHS[clef].glyph,
       { x: CLEF_X, y: middleY + CLEF_GLYPHS[clef].offsetY },

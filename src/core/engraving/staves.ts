@@ -21,7 +21,7 @@ export interface Staves {
   readonly lineStaff: Staff;
   readonly cantusStaff: Staff | undefined;
   /** Top to bottom. */
-  readonly staffs: readonly Staff[];
+  readonly orderedStaves: readonly Staff[];
   /** The steps that the line's staff has room for. */
   readonly lineRange: StepRange;
   /** The middle of the row of interval figures, which divides the two staves. */
@@ -108,7 +108,7 @@ export function layoutStaves(
   return {
     lineStaff: isLineOnTop ? upperStaff : bottomStaff,
     cantusStaff: isLineOnTop ? lowerStaff : upperStaff,
-    staffs: lowerStaff ? [upperStaff, lowerStaff] : [upperStaff],
+    orderedStaves: lowerStaff ? [upperStaff, lowerStaff] : [upperStaff],
     lineRange,
     figureY,
     height: bottomStaff.middleY + depth + SYSTEM_MARGIN,

@@ -1,4 +1,4 @@
-import { createRange } from '../collections';
+import { createRange, sortBy } from '../collections';
 import { getEndTick, getOnset, getStartTick, TICKS_PER_BAR } from '../music/duration';
 import { getCantus } from './cantus';
 import type { Counterpoint, Line } from './model';
@@ -11,7 +11,14 @@ export interface TickRange {
 
 export function getLine(counterpoint: Counterpoint): Line {
   const { species, notes } = counterpoint;
-  return { species, notes, barCount: getCantus(counterpoint).notes.length };
+  const isOrdered = notes.every(
+    (note, index) => getStartTick(note) <= getStartTick(notes[index + 1] ?? note),
+  );
+  return {
+    species,
+    notes: isOrdered ? notes : sortBy(notes, getStartTick),
+    barCount: getCantus(counterpoint).notes.length,
+  };
 }
 
 /** Returns the stretches that hold neither a note nor a rest. */

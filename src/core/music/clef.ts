@@ -12,7 +12,7 @@ export const MIDDLE_LINE_STEPS: Readonly<Record<Clef, number>> = {
 };
 
 /** Steps from the middle line to an outer staff line. */
-export const OUTER_LINE_DISTANCE = 4;
+const OUTER_LINE_DISTANCE = 4;
 
 /** Steps from the middle line to the space beyond the second ledger line. */
 const WRITABLE_DISTANCE = 9;

@@ -33,7 +33,7 @@ export function getOctave(step: number): number {
   return MIDDLE_C_OCTAVE + Math.floor(step / STEPS_PER_OCTAVE);
 }
 
-export function getStep(letter: string, octave: number): number {
+function getStep(letter: string, octave: number): number {
   return LETTERS.indexOf(letter) + (octave - MIDDLE_C_OCTAVE) * STEPS_PER_OCTAVE;
 }
 

@@ -189,6 +189,15 @@ describe('the transport', () => {
     expect(engine.getState()).toMatchObject({ status: 'stopped', bar: undefined });
   });
 
+  it('reports an engine that fails during playback', async () => {
+    await playLine(SIMPLE_LINE, 0.5);
+
+    output.isSuspended = true;
+    await advanceSeconds(1);
+
+    expect(engine.getState()).toMatchObject({ status: 'paused', hasFailed: true });
+  });
+
   it('pauses on an interruption', async () => {
     await playLine(SIMPLE_LINE, 1.5);
 

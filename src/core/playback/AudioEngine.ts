@@ -190,7 +190,9 @@ export class AudioEngine {
       this.graph = await this.output.acquireContext();
       await this.graph.resume();
       if (this.requestedSchedule === schedule)
-        this.scheduler = new Scheduler(this.graph, this.samples, schedule);
+        this.scheduler = new Scheduler(this.graph, this.samples, schedule, () =>
+          this.reportFailure(),
+        );
     } catch {
       if (this.requestedSchedule === schedule) this.reportFailure();
     }

@@ -32,13 +32,18 @@ export class Scheduler {
     private readonly graph: AudioGraph,
     private readonly samples: SampleCache,
     private readonly schedule: Schedule,
+    onError: () => void,
   ) {
     this.mixer = new Mixer(graph);
     this.nextTick = schedule.startTick;
     this.nextTime = graph.currentTime + schedule.delaySeconds;
     this.scheduleAhead();
     this.timer = setInterval(() => {
-      this.scheduleAhead();
+      try {
+        this.scheduleAhead();
+      } catch {
+        return onError();
+      }
       this.reportProgress();
     }, SCHEDULER_INTERVAL_MS);
   }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { exerciseArbitrary, PROPERTY_OPTIONS } from '../../../test/arbitraries';
 import { buildExercise, getFindingLabels, getRuleIds } from '../../../test/builders';
-import { listFuxSolutions } from '../exercise/fuxSolutions';
+import { getFuxSolution, listFuxSolutions } from '../exercise/fuxSolutions';
 import { getLine, isLineComplete } from '../exercise/line';
 import { parseLine } from '../exercise/notation';
 import { analyzeLine, createLineContext } from './analysis';
@@ -90,6 +90,14 @@ describe('the drafts that Fux’s teacher corrects', () => {
 describe('checkExercise', () => {
   it('has 52 rules with distinct ids', () => {
     expect(new Set(RULES.map(({ id }) => id)).size).toBe(52);
+  });
+
+  it('does not depend on the order of the notes', () => {
+    const solution = getFuxSolution('82');
+
+    expect(checkExercise({ ...solution, notes: solution.notes.toReversed() })).toEqual(
+      checkExercise(solution),
+    );
   });
 
   it('lists faults before cautions, each in bar order', () => {

@@ -1,5 +1,6 @@
 import { getItem, sortBy } from '../collections';
 import { createCantus } from '../exercise/cantus';
+import { getLine } from '../exercise/line';
 import type { Counterpoint, Note } from '../exercise/model';
 import type { Mode } from '../music/mode';
 import { analyzeLine, createLineContext, type AnalyzedNote, type LineContext } from './analysis';
@@ -38,7 +39,7 @@ function createFinding(
 
 function checkRules(counterpoint: Counterpoint, ruleIndex: RuleIndex): Finding[] {
   const context = createLineContext(counterpoint);
-  const line = analyzeLine(counterpoint.notes, context);
+  const line = analyzeLine(getLine(counterpoint).notes, context);
   const findings = mergeViolations(findViolations(line, context, ruleIndex)).map((violation) =>
     createFinding(violation, line, context),
   );

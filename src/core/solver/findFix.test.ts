@@ -70,6 +70,12 @@ describe('findFix', () => {
     );
   });
 
+  it('adds the tie that an imported suspension lacks', () => {
+    expect(
+      fixRule({ species: 4, line: 'r:h A4 | ~A4 D5 | D5 C5' }, 'dissonant-downbeat').actionLabel,
+    ).toBe('Add tie');
+  });
+
   it('changes two neighbouring pitches when one is not enough', () => {
     const fix = fixRule(
       { species: 1, position: 'below', firstBar: 10, line: 'G3 | F3' },

@@ -46,8 +46,9 @@ function listRhythmCandidates(
   const edits: Edit[] = DURATIONS.filter((duration) => duration !== source.duration).map(
     (duration) => ({ type: 'setDuration', noteId, duration }),
   );
-  // In species 4 ties follow from the pitches alone.
-  if (context.species !== 4) edits.push({ type: 'toggleTie', noteId });
+  // In species 4 equal pitches are always tied, so a fix may add a missing tie but remove none.
+  const hasTie = writtenLine.slice(index, index + 2).some(({ isTied }) => isTied);
+  if (context.species !== 4 || !hasTie) edits.push({ type: 'toggleTie', noteId });
   return edits.map((edit) => ({
     edits: [edit],
     firstIndex: index,

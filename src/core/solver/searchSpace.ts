@@ -35,7 +35,9 @@ export interface SearchSpace {
 export const CANDIDATE_ID = 'candidate';
 
 export function createSearchSpace(counterpoint: Counterpoint): SearchSpace {
-  const { species, position, notes } = counterpoint;
+  const { species, position } = counterpoint;
+  const line = getLine(counterpoint);
+  const { notes } = line;
   const context = createLineContext(counterpoint);
   const clef = getLineClef(getCantus(counterpoint), position);
   const writtenLine = analyzeLine(notes, context);
@@ -44,7 +46,7 @@ export function createSearchSpace(counterpoint: Counterpoint): SearchSpace {
     clef,
     range: getWritableRange(clef, getSoundingNotes(notes)),
     endTick: context.barCount * TICKS_PER_BAR,
-    gaps: findGaps(getLine(counterpoint)),
+    gaps: findGaps(line),
     writtenNotes: new Map(notes.map((note) => [getStartTick(note), note])),
     writtenLine,
     writtenViolations: findViolations(writtenLine, context),

@@ -4,7 +4,8 @@ import { z } from 'zod';
 
 import { APP_NAME } from '../../config/app';
 import { MAX_EXERCISE_FILE_BYTES } from '../../config/limits';
-import { getItem, sortBy } from '../collections';
+import { getItem } from '../collections';
+import { getCantus } from '../exercise/cantus';
 import { getLine } from '../exercise/line';
 import type { Exercise } from '../exercise/model';
 import { assertFileSize, InputError } from '../InputError';
@@ -26,7 +27,8 @@ function assertCantusIsConsistent({ cantusId, customCantus }: Exercise): void {
 }
 
 function assertNotesAreConsistent(exercise: Exercise): void {
-  const { notes, barCount } = getLine(exercise);
+  const { notes } = exercise;
+  const barCount = getCantus(exercise).notes.length;
   const ids = new Set<string>();
   const occupiedTicks = new Uint8Array(barCount * TICKS_PER_BAR);
   notes.forEach((note, index) => {
@@ -79,7 +81,7 @@ export function parseExerciseFile(text: string): Exercise {
   }
   assertCantusIsConsistent(result.data);
   assertNotesAreConsistent(result.data);
-  return { ...result.data, notes: sortBy(result.data.notes, getStartTick) };
+  return { ...result.data, notes: getLine(result.data).notes };
 }
 
 export function decodeExerciseFile(bytes: Uint8Array): Exercise {

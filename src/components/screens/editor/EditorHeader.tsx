@@ -5,9 +5,11 @@ import Undo2Icon from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { MIN_TABLET_SIZE } from '../../../config/layout';
+import { MIN_REGULAR_PHONE_WIDTH, MIN_TABLET_SIZE } from '../../../config/layout';
 import { SPACING } from '../../../config/theme';
 import { formatSetup, formatSpeciesAndMode } from '../../../core/exercise/exercise';
+import type { Exercise } from '../../../core/exercise/model';
+import { formatSpecies } from '../../../core/exercise/species';
 import { selectHistoryTarget } from '../../../core/state/editorSelectors';
 import { travelHistory } from '../../../core/state/editThunks';
 import { selectSaveStatus, type SaveStatus } from '../../../core/state/librarySelectors';
@@ -25,13 +27,18 @@ const SAVE_LABELS: Readonly<Record<SaveStatus, string>> = {
   failed: 'Not saved',
 };
 
+/** Five buttons leave a phone's header room for only part of the description. */
+function describeForWidth(exercise: Exercise, width: number): string {
+  if (width >= MIN_TABLET_SIZE) return formatSetup(exercise);
+  return width >= MIN_REGULAR_PHONE_WIDTH
+    ? formatSpeciesAndMode(exercise)
+    : formatSpecies(exercise.species);
+}
+
 function ExerciseTitle() {
   const exercise = useOpenExercise();
   const { width } = useSafeAreaFrame();
   const saveStatus = useAppSelector((state) => selectSaveStatus(state, exercise.id));
-  // Five buttons leave a phone's header room for only part of the description.
-  const description =
-    width >= MIN_TABLET_SIZE ? formatSetup(exercise) : formatSpeciesAndMode(exercise);
   return (
     <View style={styles.title}>
       <AppText role="heading" variant="heading" numberOfLines={1} isConstrained>
@@ -45,7 +52,7 @@ function ExerciseTitle() {
           isConstrained
           style={commonStyles.shrink}
         >
-          {description} ·
+          {describeForWidth(exercise, width)} ·
         </AppText>
         <AppText
           variant="footnote"

@@ -1,9 +1,10 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SIDE_PANEL_WIDTHS, TABLET_BOTTOM_PANEL_HEIGHT } from '../../../config/layout';
-import { SPACING } from '../../../config/theme';
+import { BORDER_WIDTH, RADII, SPACING } from '../../../config/theme';
 import { commonStyles } from '../../controls/commonStyles';
+import { createStylesHook } from '../../hooks/useTheme';
 import { EditorHeader } from './EditorHeader';
 import { EditorOverlays, type EditorOverlay } from './EditorOverlays';
 import { EditorScore } from './EditorScore';
@@ -13,6 +14,7 @@ import { useEditorLayout } from './useEditorLayout';
 
 /** Arranges the Editor for the window. Each part subscribes to its own state. */
 export const EditorWorkspace = memo(function EditorWorkspace() {
+  const styles = useStyles();
   const layout = useEditorLayout();
   const [overlay, setOverlay] = useState<EditorOverlay>();
   const score = <EditorScore layout={layout} />;
@@ -33,7 +35,8 @@ export const EditorWorkspace = memo(function EditorWorkspace() {
     switch (layout) {
       case 'landscape':
         return (
-          <View style={styles.columns}>
+          <View style={[styles.columns, styles.landscapeFrame]}>
+            {' '}
             <View style={commonStyles.fill}>
               {score}
               {renderToolbar(['notes'])}
@@ -88,9 +91,22 @@ export const EditorWorkspace = memo(function EditorWorkspace() {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   columns: { flex: 1, flexDirection: 'row' },
-  landscapePanel: { width: SIDE_PANEL_WIDTHS.landscape, maxWidth: '50%' },
+  landscapeFrame: {
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+    borderWidth: BORDER_WIDTH,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+  landscapePanel: {
+    width: SIDE_PANEL_WIDTHS.landscape,
+    maxWidth: '50%',
+    borderLeftWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+  },
   landscapeTabletScore: {
     flex: 1,
     paddingLeft: SPACING.gutter,
@@ -104,4 +120,4 @@ const styles = StyleSheet.create({
   },
   tabletSidePanel: { width: SIDE_PANEL_WIDTHS.tablet },
   tabletBottomPanel: { height: TABLET_BOTTOM_PANEL_HEIGHT },
-});
+}));

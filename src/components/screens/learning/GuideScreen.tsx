@@ -1,3 +1,4 @@
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +10,7 @@ import { findNextCell } from '../../../core/learning/course';
 import { GUIDES } from '../../../core/learning/guides/guides';
 import { selectCourse } from '../../../core/state/librarySelectors';
 import { AppText } from '../../controls/AppText';
+import { Banner } from '../../controls/Banner';
 import { Button } from '../../controls/Button';
 import { PageTitle } from '../../controls/PageTitle';
 import { ScrollScreen } from '../../controls/Screen';
@@ -18,7 +20,7 @@ import { useExerciseNavigation } from '../../navigation/useExerciseNavigation';
 import { ScoreCard } from '../../score/ScoreCard';
 import { RuleList } from './RuleList';
 
-export function GuideScreen({ route }: ScreenProps<'Guide'>) {
+export function GuideScreen({ route, navigation }: ScreenProps<'Guide'>) {
   const { eyebrow, title, introduction, sections, species } = GUIDES[route.params.guideId];
   const { openCourseCell, startExercise } = useExerciseNavigation();
   const cells = useFocusedSelector(selectCourse).filter((cell) => cell.species === species);
@@ -42,6 +44,15 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>) {
     >
       <PageTitle eyebrow={eyebrow} title={title} />
       <AppText variant="prose">{introduction}</AppText>
+      {route.params.guideId === 1 && (
+        <Banner icon={BookOpenIcon} message="New to intervals, motion or modes?">
+          <Button
+            label="Read Basics"
+            variant="link"
+            onPress={() => navigation.push('Guide', { guideId: 'basics' })}
+          />
+        </Banner>
+      )}
       {sections.map(({ heading, ideas, rules }) => (
         <Fragment key={heading}>
           <AppText role="heading" variant="title" style={styles.heading}>

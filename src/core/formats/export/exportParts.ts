@@ -25,7 +25,7 @@ export interface ExportPart {
   readonly bars: readonly (readonly NotatedNote[])[];
 }
 
-export const PART_NAMES = { cantus: 'Cantus firmus', line: 'Counterpoint' };
+const PART_NAMES = { cantus: 'Cantus firmus', line: 'Counterpoint' };
 
 /** Divides a stretch into values that each start on a multiple of their own length. */
 function divideTicks(startTick: number, endTick: number): (Onset & { duration: Duration })[] {

@@ -111,7 +111,7 @@ function writeSystem(
         PDF_STAFF_SPACE,
       );
   };
-  for (const { middleY } of layout.staves.staffs)
+  for (const { middleY } of layout.staves.orderedStaves)
     drawShapes(createStaffLines(middleY, CLEF_AREA_WIDTH + system.width), 0);
   drawShapes(layout.clefShapes, 0);
   for (const bar of system.bars) drawShapes(bar.shapes, CLEF_AREA_WIDTH + bar.x);

@@ -12,7 +12,7 @@ export const BASICS_GUIDE: Guide = {
       rules: [],
       ideas: [
         {
-          text: 'An interval is the distance between two notes. Count the letter names from the lower to the higher, including both: D up to F is a third, D up to A a fifth. The figures between the staves do the counting for you. Past a tenth they start again, so a twelfth is shown as 5.',
+          text: 'An interval is the distance between two notes. Count the letter names from the lower to the higher, including both: D up to F is a third, D up to A a fifth. The figures between the staves do the counting for you. Past a tenth they start again, so a twelfth is shown as 5. A treble clef with a small 8 below it sounds an octave lower.',
           example: { species: 1, cantus: 'D4 D4 D4 D4 D4 E4 D4', line: 'D4 | F4 | A4 | B4 | D5' },
           caption: 'Unison, third, fifth, sixth and octave',
         },

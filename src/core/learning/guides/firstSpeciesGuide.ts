@@ -4,7 +4,7 @@ const species = 1;
 
 export const FIRST_SPECIES_GUIDE = createSpeciesGuide(species, {
   introduction:
-    'Write one whole note against each note of the cantus. With no rhythm to think about, you can listen to two things only: the sound of each pair, and how one pair leads to the next.',
+    'You are given a melody, the cantus firmus, shown in grey. Write one whole note against each of its notes. With no rhythm to think about, you can listen to two things only: the sound of each pair, and how one pair leads to the next.',
   requirements: [
     {
       text: 'Begin on a unison or an octave, or on a fifth if you are above. Then favour thirds and sixths, move mostly by step, and go the opposite way to the cantus when you can.',
@@ -17,21 +17,21 @@ export const FIRST_SPECIES_GUIDE = createSpeciesGuide(species, {
       caption: 'Two fifths, each reached in contrary motion',
     },
     {
-      text: 'B against F is a tritone, and Lydian is full of Fs. Lower the B to B♭ wherever the two would meet, in the harmony or in your melody. Dorian allows the same.',
+      text: 'B against F is a tritone, and Lydian is full of Fs. Write B♭ when you are a fifth below an F, or when your melody moves between the two. Dorian allows the same.',
       example: { species, mode: 'lydian', position: 'below', line: 'F3 | E3 | C3 | Bb2' },
       caption: 'The Lydian B♭ makes a perfect fifth',
     },
   ],
   dissonances: [
     {
-      text: 'None. Every note falls on a downbeat, so every note must be consonant. Remember that the fourth counts as a dissonance, and that intervals are measured from whichever voice is lower.',
+      text: 'None. Every note falls on a downbeat, the start of a bar, so every note must be consonant. Remember that the fourth counts as a dissonance, and that intervals are measured from whichever voice is lower.',
       example: { species, position: 'below', line: 'D3 | D3 | A3 | F3 | E3' },
       caption: 'Consonances below the cantus · Fux, p. 48',
     },
   ],
   cadences: [
     {
-      text: 'Plan the ending first. The cantus steps down to the final, and you step up to it by a semitone. Above the cantus, that is a major sixth opening to an octave. Dorian needs C♯, Mixolydian F♯ and Aeolian G♯.',
+      text: 'Plan the ending first. The cantus steps down to its home note, the final. You step up to it from the semitone below, the leading tone. Above the cantus, that is a major sixth opening to an octave. Dorian needs C♯, Mixolydian F♯ and Aeolian G♯.',
       example: { species, firstBar: 9, line: 'D5 | C#5 | D5' },
       caption: 'Above: sixth to octave',
     },

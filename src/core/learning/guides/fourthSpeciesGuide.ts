@@ -30,7 +30,7 @@ export const FOURTH_SPECIES_GUIDE = createSpeciesGuide(species, {
   ],
   dissonances: [
     {
-      text: 'A suspension has three parts: a consonance prepares it, the tie holds it as a dissonance, and a step down resolves it. Above the cantus, 7–6 and 4–3 are the best. 9–8 and 2–1 are possible.',
+      text: 'A suspension has three parts: a consonance prepares it, the tie holds it as a dissonance, and a step down resolves it. Above the cantus, the best are 7–6 (a seventh that falls to a sixth) and 4–3. 9–8 and 2–1 are possible.',
       example: { species, firstBar: 2, line: '_:h D5 | ~D5 C5 | ~C5 Bb4' },
       caption: 'Two 7–6 suspensions · Fux, p. 74',
     },

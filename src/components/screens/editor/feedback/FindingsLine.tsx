@@ -1,4 +1,5 @@
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
+import { View } from 'react-native';
 
 import type { Assessment } from '../../../../core/learning/assessment';
 import { formatFindingCounts, type Finding } from '../../../../core/rules/finding';
@@ -17,11 +18,14 @@ import { FIRST_USE_PROMPT } from './FindingsList';
 function summarizeAssessment(
   { findings, faultCount, isEmpty, isComplete }: Assessment,
   expandedFinding: Finding | undefined,
-): string {
+): { summary: string; detail?: string } {
   const finding = expandedFinding ?? findings[0];
-  if (isEmpty) return FIRST_USE_PROMPT;
-  if (isComplete && faultCount === 0 && !expandedFinding) return 'Complete, with no faults';
-  return finding ? `${finding.title} · bar ${finding.bar}` : 'No findings so far';
+  if (isEmpty) return { summary: FIRST_USE_PROMPT };
+  if (isComplete && faultCount === 0 && !expandedFinding)
+    return { summary: 'Complete, with no faults' };
+  return finding
+    ? { summary: `${finding.title} · bar ${finding.bar}`, detail: finding.message }
+    : { summary: 'No findings so far' };
 }
 
 /** The findings in one line, for a screen too short to list them. */
@@ -29,7 +33,7 @@ export function FindingsLine({ onPress }: { onPress: () => void }) {
   const assessment = useAppSelector(selectAssessment);
   const expandedFinding = useAppSelector(selectExpandedFinding);
   if (!assessment) return null;
-  const summary = summarizeAssessment(assessment, expandedFinding);
+  const { summary, detail } = summarizeAssessment(assessment, expandedFinding);
   const renderCount = (severity: Severity, count: number) =>
     count > 0 && <Badge tone={severity} icon={SEVERITY_ICONS[severity]} label={String(count)} />;
   return (
@@ -37,13 +41,25 @@ export function FindingsLine({ onPress }: { onPress: () => void }) {
       aria-label={`Findings: ${formatFindingCounts(assessment.findings)}. ${summary}`}
       onPress={onPress}
     >
-      <Card style={commonStyles.row}>
-        {renderCount('fault', assessment.faultCount)}
-        {renderCount('caution', assessment.cautionCount)}
-        <AppText variant="label" numberOfLines={2} isConstrained style={commonStyles.fill}>
-          {summary}
-        </AppText>
-        <Icon icon={ChevronUpIcon} size="medium" color="textSecondary" />
+      <Card>
+        <View style={commonStyles.row}>
+          {renderCount('fault', assessment.faultCount)}
+          {renderCount('caution', assessment.cautionCount)}
+          <AppText
+            variant="label"
+            numberOfLines={detail ? 1 : 2}
+            isConstrained
+            style={commonStyles.fill}
+          >
+            {summary}
+          </AppText>
+          <Icon icon={ChevronUpIcon} size="medium" color="textSecondary" />
+        </View>
+        {detail !== undefined && (
+          <AppText variant="footnote" color="textSecondary" numberOfLines={2} isConstrained>
+            {detail}
+          </AppText>
+        )}
       </Card>
     </Touchable>
   );
