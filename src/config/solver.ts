@@ -20,8 +20,8 @@ export const PROBE_TICK_COUNTS = [4, 8, 16];
 
 /** A hint compares its cheapest candidates by a narrow beam over the next few notes. */
 export const HINT_CANDIDATE_COUNT = 5;
-export const HINT_BEAM_WIDTH = 2;
-export const HINT_LOOKAHEAD_NOTE_COUNT = 4;
+export const HINT_BEAM_WIDTH = 3;
+export const HINT_LOOKAHEAD_TICK_COUNTS = { 1: 48, 2: 24, 3: 8, 4: 24, 5: 12 };
 
 /** Candidate edits that one fix may evaluate. */
 export const MAX_FIX_CANDIDATES = 250;

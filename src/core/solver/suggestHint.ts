@@ -1,14 +1,13 @@
 import {
   HINT_BEAM_WIDTH,
   HINT_CANDIDATE_COUNT,
-  HINT_LOOKAHEAD_NOTE_COUNT,
+  HINT_LOOKAHEAD_TICK_COUNTS,
 } from '../../config/solver';
 import { sortBy } from '../collections';
 import type { Edit } from '../exercise/edits';
 import { findNextEmptyTick, getLine, type TickRange } from '../exercise/line';
 import type { Counterpoint, Note } from '../exercise/model';
 import { getFirstWritableTick } from '../exercise/openingRest';
-import { SPECIES_DEFINITIONS } from '../exercise/species';
 import { DURATION_TICKS, getBarStartTick } from '../music/duration';
 import { findLegalContinuation } from './backtracking';
 import { findBestContinuation } from './beamSearch';
@@ -43,14 +42,12 @@ export interface HintOptions {
 }
 
 /** One plan for all hints, so that successive hints follow one contour. */
-const HINT_SEED = 0;
+const HINT_SEED = 1;
 
 /** Orders the legal notes at `tick` by the cost of the best few notes that can follow each. */
 function rankCandidates(search: Search, tick: number): SearchNode[] {
   const { space } = search;
-  const lookaheadTickCount =
-    HINT_LOOKAHEAD_NOTE_COUNT *
-    DURATION_TICKS[SPECIES_DEFINITIONS[space.context.species].defaultDuration];
+  const lookaheadTickCount = HINT_LOOKAHEAD_TICK_COUNTS[space.context.species];
   const horizonTick = Math.min(
     space.endTick,
     Math.ceil((tick + lookaheadTickCount) / DURATION_TICKS.half) * DURATION_TICKS.half,
