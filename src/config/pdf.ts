@@ -5,11 +5,11 @@ export const PDF_PAGE = { width: 595, height: 792, margin: 54 };
 
 export const PDF_STAFF_SPACE = 6.2;
 export const PDF_FONT_SIZES = {
-  title: 22,
-  heading: 13,
-  findingTitle: 11,
-  body: 9.5,
-  markNumber: 7,
+  title: 24,
+  heading: 15,
+  findingTitle: 12.5,
+  body: 10.5,
+  markNumber: 8,
 };
 export const PDF_LINE_HEIGHT_RATIO = 1.4;
 export const PDF_SPACING = { paragraph: 7, system: 8, section: 20, indent: 22 };

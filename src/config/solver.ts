@@ -7,7 +7,7 @@ export const TIME_SLICE_MS = 12;
 export const BEAM_WIDTHS = { 1: 14, 2: 8, 3: 5, 4: 12, 5: 4 };
 
 /** For each retry, the number of bars before the first caution at which the beam starts again. */
-export const REWIND_BAR_COUNTS = [3, 6, 14, 14];
+export const REWIND_BAR_COUNTS = [3, 6, 14];
 
 /** A beam drops a branch that costs this much more than its best node. */
 export const BEAM_COST_MARGIN = 14;

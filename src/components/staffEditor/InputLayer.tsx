@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { createPreviewNote } from '../../core/input/noteInput';
@@ -16,19 +16,17 @@ function TouchLayer({
   ...props
 }: EditableSystemProps & { area: { top: number; height: number } }) {
   const { layout, system, staffSpace, editing } = props;
-  const { handlers, preview, isReleased } = useStaffTouches(props, area.top);
-  const { line } = layout.score;
-  const note = useMemo(
-    () => preview && createPreviewNote(line, preview.slot, preview.step, editing.inputDuration),
-    [line, preview, editing.inputDuration],
-  );
+  const { handlers, preview, previewOpacity } = useStaffTouches(props, area.top);
+  const note =
+    preview &&
+    createPreviewNote(layout.score.line, preview.slot, preview.step, editing.inputDuration);
   const systemProps = { layout, system, staffSpace };
   return (
     <>
       <View style={[styles.area, area]}>
         <GestureSurface height={area.height} {...handlers} />
       </View>
-      {note && <PreviewNote {...systemProps} note={note} isSolid={isReleased} />}
+      {note && <PreviewNote {...systemProps} note={note} opacity={previewOpacity} />}
       {note && preview && (
         <PreviewLabel {...systemProps} note={note} visibleRange={preview.visibleRange} />
       )}

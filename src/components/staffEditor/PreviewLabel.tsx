@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { PREVIEW_LABEL } from '../../config/editor';
@@ -21,7 +20,7 @@ interface PreviewLabelProps extends SystemProps {
 }
 
 /** Names the note under the finger, above it and within the visible part of the score. */
-export const PreviewLabel = memo(function PreviewLabel({
+export function PreviewLabel({
   layout,
   system,
   staffSpace,
@@ -42,7 +41,7 @@ export const PreviewLabel = memo(function PreviewLabel({
       </View>
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   label: {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Animated } from 'react-native';
 
 import { PREVIEW_NOTE_HALF_WIDTH } from '../../config/editor';
 import { OPACITIES } from '../../config/theme';
@@ -17,7 +17,7 @@ interface PreviewNoteProps extends SystemProps {
   note: Note;
   /** A hint or a fix stands beside a written note that it would overlap, as in a chord of a second. */
   isSuggestion?: boolean;
-  isSolid?: boolean;
+  opacity?: Animated.Value;
 }
 
 /** A translucent note: the one under the pointer, a hint or a fix. */
@@ -27,7 +27,7 @@ export function PreviewNote({
   staffSpace,
   note,
   isSuggestion,
-  isSolid,
+  opacity,
 }: PreviewNoteProps) {
   const slotX = findTickX(system, getStartTick(note));
   if (slotX === undefined || note.isRest) return null;
@@ -43,14 +43,14 @@ export function PreviewNote({
     ...createStems([positioned], lineStaff),
   ];
   return (
-    <View
+    <Animated.View
       testID={isSuggestion ? 'suggested-note' : 'preview-note'}
       style={[
         commonStyles.overlay,
         {
           left: (x - PREVIEW_NOTE_HALF_WIDTH) * staffSpace,
           top: 0,
-          opacity: isSolid ? 1 : OPACITIES.previewNote,
+          opacity: opacity ?? OPACITIES.previewNote,
         },
       ]}
     >
@@ -60,6 +60,6 @@ export function PreviewNote({
         height={height}
         staffSpace={staffSpace}
       />
-    </View>
+    </Animated.View>
   );
 }

@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { Animated } from 'react-native';
 
 import { LONG_PRESS_DURATION_MS } from '../../config/editor';
+import { OPACITIES } from '../../config/theme';
 import { clampStep, findStaffTarget, type StaffTarget } from '../../core/engraving/hitTest';
 import type { Point } from '../../core/engraving/shapes';
 import type { Note } from '../../core/exercise/model';
@@ -36,7 +38,7 @@ export function useStaffTouches(
 ) {
   const { haptics } = useRuntime();
   const [preview, setPreview] = useState<PointerPreview>();
-  const [releasedPreview, setReleasedPreview] = useState<PointerPreview>();
+  const [previewOpacity] = useState(() => new Animated.Value(OPACITIES.previewNote));
   const touchRef = useRef<ActiveTouch>(undefined);
   const longPressTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const cancelLongPress = useCallback(() => clearTimeout(longPressTimerRef.current), []);
@@ -54,6 +56,7 @@ export function useStaffTouches(
   function showPreview(target: StaffTarget): void {
     const isWritable =
       !target.isOnNotehead && target.slot.tick >= getFirstWritableTick(layout.score.line.species);
+    previewOpacity.setValue(OPACITIES.previewNote);
     if (!isWritable) setPreview(undefined);
     else if (target.step !== preview?.step || target.slot.tick !== preview.slot.tick)
       setPreview({ ...target, visibleRange: getVisibleRange() });
@@ -100,7 +103,7 @@ export function useStaffTouches(
     const { slot } = touch.start;
     if (slot.note?.step === touch.step) return editing.onSelectNote(slot.note);
     // The preview turns solid at once, so the note does not wait for the heavier edit.
-    setReleasedPreview(preview);
+    previewOpacity.setValue(1);
     runAfterNextFrame(() => submitEdit(createSlotEdit(slot, touch.step, editing.inputDuration)));
   });
 
@@ -124,5 +127,5 @@ export function useStaffTouches(
     onHover,
     onHoverEnd,
   };
-  return { handlers, preview, isReleased: preview === releasedPreview };
+  return { handlers, preview, previewOpacity };
 }

@@ -69,11 +69,13 @@ function* findStylishLine(search: Search, root: SearchNode): SearchTask<SearchNo
   for (const [index, barCount] of REWIND_BAR_COUNTS.entries()) {
     if (best?.cautionTicks.length === 0) break;
     const start = best ? rewindLine(best, barCount, root) : root;
+    // Without `best`, every line of the last beam ran into a fault, so the next one is wider.
+    const retryWidth = best ? width : width * (index + 2);
     const line = yield* findBestContinuation(
       createSearch(space, plan.seed + index + 1),
       start,
       space.endTick,
-      width,
+      retryWidth,
     );
     if (line && line.cautionTicks.length <= (best?.cautionTicks.length ?? Infinity)) best = line;
   }

@@ -2,6 +2,7 @@ import { STYLE_WEIGHTS } from '../../config/solver';
 import { getBarStartTick, TICKS_PER_BAR } from '../music/duration';
 import { getLetterIndex, LETTERS } from '../music/pitch';
 import type { AnalyzedNote, LineContext } from '../rules/analysis';
+import { isSeventhBelow } from '../rules/figures';
 import { getAttack } from '../rules/queries';
 import type { StylePlan } from './stylePlan';
 
@@ -50,6 +51,12 @@ function isAccidentalNeeded(
   return getLetterIndex(note.cantusNote.step) === F_LETTER_INDEX || hasRecentF(previous, 3);
 }
 
+function getTieCost(note: AnalyzedNote): number {
+  if (note.interval.isConsonant) return weights.consonantTie;
+  // Its fault shows only at the next note, by which time it would have filled the beam.
+  return isSeventhBelow(note) ? weights.caution : 0;
+}
+
 /** The cadence starts with the note that prepares its suspension, where there is one. */
 function isInCadence(note: AnalyzedNote, { barCount, allowsTies }: LineContext): boolean {
   const cadenceTick = getBarStartTick(barCount - 1);
@@ -74,7 +81,7 @@ export function getTransitionCost(
     note.offset === 0 &&
     previous.duration === 'half' &&
     note.bar < context.barCount;
-  if (canBeTied && move === 0) return note.interval.isConsonant ? weights.consonantTie : 0;
+  if (canBeTied && move === 0) return getTieCost(note);
 
   const attack = previous.isTied ? getAttack(previous) : previous;
   let cost = getMoveCost(attack, previous, move);

@@ -7,19 +7,13 @@ import { createGlyph, GLYPHS, type Point } from '../../engraving/shapes';
 import { drawShape, getPdfColor } from './pdfShapes';
 
 export interface PdfTextStyle {
-  readonly font: PDFFont;
   readonly size: number;
   readonly color: ColorName;
 }
 
-export interface PdfFonts {
-  readonly serif: PDFFont;
-  readonly sans: PDFFont;
-}
-
 export const PDF_CONTENT_WIDTH = PDF_PAGE.width - 2 * PDF_PAGE.margin;
 
-/** The text fonts lack these signs. `rise` lifts each from the baseline, in staff spaces. */
+/** The text font lacks these signs. `rise` lifts each from the baseline, in staff spaces. */
 export const INLINE_SIGNS = new Map([
   ['♭', { glyph: GLYPHS.accidentalFlat, rise: 0.6 }],
   ['♮', { glyph: GLYPHS.accidentalNatural, rise: 1 }],
@@ -36,10 +30,13 @@ export class PdfWriter {
   page: PDFPage;
   /** Distance from the top of the page to the next free line. */
   y = PDF_PAGE.margin;
-  /** Advance widths at size 1, by font name and character. */
+  /** Advance widths at size 1, by character. */
   private readonly characterWidths = new Map<string, number>();
 
-  constructor(private readonly pdf: PDFDocument) {
+  constructor(
+    private readonly pdf: PDFDocument,
+    private readonly font: PDFFont,
+  ) {
     this.page = this.addPage();
   }
 
@@ -50,13 +47,13 @@ export class PdfWriter {
     this.y = PDF_PAGE.margin;
   }
 
-  measureText(text: string, { font, size }: PdfTextStyle): number {
-    return size * sumBy([...text], (character) => this.measureCharacter(character, font));
+  measureText(text: string, { size }: PdfTextStyle): number {
+    return size * sumBy([...text], (character) => this.measureCharacter(character));
   }
 
   /** Draws one line with its baseline at `start`, leaving `y` as it is. */
   drawText(text: string, style: PdfTextStyle, start: Point): void {
-    const { font, size, color } = style;
+    const { size, color } = style;
     let { x } = start;
     for (const run of splitRuns(text)) {
       const sign = INLINE_SIGNS.get(run);
@@ -71,7 +68,7 @@ export class PdfWriter {
         this.page.drawText(run, {
           x,
           y: PDF_PAGE.height - start.y,
-          font,
+          font: this.font,
           size,
           color: getPdfColor(color),
         });
@@ -99,12 +96,11 @@ export class PdfWriter {
     return this.pdf.addPage([PDF_PAGE.width, PDF_PAGE.height]);
   }
 
-  private measureCharacter(character: string, font: PDFFont): number {
+  private measureCharacter(character: string): number {
     const sign = INLINE_SIGNS.get(character);
     if (sign) return (sign.glyph.width + 2 * INLINE_SIGN_PADDING) * PDF_INLINE_SIGN_SCALE;
-    const key = font.name + character;
-    const width = this.characterWidths.get(key) ?? font.widthOfTextAtSize(character, 1);
-    this.characterWidths.set(key, width);
+    const width = this.characterWidths.get(character) ?? this.font.widthOfTextAtSize(character, 1);
+    this.characterWidths.set(character, width);
     return width;
   }
 

@@ -2,7 +2,7 @@ import { create as createFont, type Font } from '@cantoo/fontkit';
 import { PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
 
 import { APP_NAME } from '../../../config/app';
-import { FONTS, type FontName } from '../../../config/theme';
+import { FONTS } from '../../../config/theme';
 import { formatDescription } from '../../exercise/exercise';
 import type { Exercise } from '../../exercise/model';
 import type { Finding } from '../../rules/finding';
@@ -18,7 +18,7 @@ export interface PdfOptions {
 }
 
 /**
- * Opens a font that maps characters straight to glyphs. The scripts that the fonts cover need no
+ * Opens a font that maps characters straight to glyphs. The scripts that the font covers need no
  * OpenType shaping, which would take most of an export's time.
  */
 function openUnshapedFont(bytes: Uint8Array): Font {
@@ -44,19 +44,13 @@ export async function exportPdf(
   pdf.registerFontkit({ create: openUnshapedFont });
   pdf.setTitle(exercise.title);
   pdf.setCreator(APP_NAME);
-  const embedFont = async (name: FontName) =>
-    pdf.embedFont(await loadFontBytes(name), { subset: true });
-  const fonts = { serif: await embedFont(FONTS.serifSemiBold), sans: await embedFont(FONTS.sans) };
+  // One face serves the whole page: reading and subsetting a font is the largest fixed cost.
+  const font = await pdf.embedFont(await loadFontBytes(FONTS.serif), { subset: true });
 
-  const writer = new PdfWriter(pdf);
+  const writer = new PdfWriter(pdf, font);
   const title = replaceUnprintable(exercise.title).normalize('NFC');
-  writeHeader(
-    writer,
-    fonts,
-    exercise,
-    canDrawText(title, fonts.serif) ? title : formatDescription(exercise),
-  );
-  writeScore(writer, fonts, exercise, findings ?? [], showFigures);
-  if (findings) writeFindings(writer, fonts, findings);
+  writeHeader(writer, exercise, canDrawText(title, font) ? title : formatDescription(exercise));
+  writeScore(writer, exercise, findings ?? [], showFigures);
+  if (findings) writeFindings(writer, findings);
   return pdf.save({ objectsPerTick: Infinity, useObjectStreams: false });
 }

@@ -32,22 +32,17 @@ import {
 } from '../../rules/finding';
 import { capitalizeText } from '../../text';
 import { drawShape } from './pdfShapes';
-import { PDF_CONTENT_WIDTH, type PdfFonts, type PdfTextStyle, type PdfWriter } from './PdfWriter';
+import { PDF_CONTENT_WIDTH, type PdfTextStyle, type PdfWriter } from './PdfWriter';
 
-export function writeHeader(
-  writer: PdfWriter,
-  { serif, sans }: PdfFonts,
-  exercise: Exercise,
-  title: string,
-): void {
-  const style: PdfTextStyle = { font: sans, size: PDF_FONT_SIZES.body, color: 'textSecondary' };
+export function writeHeader(writer: PdfWriter, exercise: Exercise, title: string): void {
+  const style: PdfTextStyle = { size: PDF_FONT_SIZES.body, color: 'textSecondary' };
   const details = [
     formatSpecies(exercise.species),
     `${formatMode(getCantus(exercise).mode)} mode`,
     `Counterpoint ${exercise.position} the cantus firmus`,
     formatDate(exercise.updatedAt, 'd MMMM yyyy'),
   ];
-  writer.writeParagraph(title, { font: serif, size: PDF_FONT_SIZES.title, color: 'text' });
+  writer.writeParagraph(title, { size: PDF_FONT_SIZES.title, color: 'text' });
   writer.writeParagraph(details.join(' · '), style);
   if (exercise.notes.some(({ isGenerated }) => isGenerated)) {
     writer.writeParagraph(`Blue notes marked * were written by ${APP_NAME}’s “Finish my line”.`, {
@@ -84,7 +79,6 @@ function listNoteLabels(
 /** Labels are stacked on the outer side of the line's staff. */
 function writeSystem(
   writer: PdfWriter,
-  { sans }: PdfFonts,
   layout: ScoreLayout,
   system: SystemLayout,
   findings: readonly Finding[],
@@ -118,7 +112,7 @@ function writeSystem(
 
   for (const { x, labels } of columns) {
     labels.forEach(({ text, color }, row) => {
-      const style = { font: sans, size, color };
+      const style = { size, color };
       writer.drawText(text, style, {
         x: PDF_PAGE.margin + x * PDF_STAFF_SPACE - writer.measureText(text, style) / 2,
         y: isLineOnTop ? top - row * size : top + systemHeight + (row + 1) * size,
@@ -130,7 +124,6 @@ function writeSystem(
 
 export function writeScore(
   writer: PdfWriter,
-  fonts: PdfFonts,
   exercise: Exercise,
   findings: readonly Finding[],
   showFigures: boolean,
@@ -140,27 +133,21 @@ export function writeScore(
     marks: collectMarks(findings),
     showFigures,
   });
-  for (const system of layout.systems) writeSystem(writer, fonts, layout, system, findings);
+  for (const system of layout.systems) writeSystem(writer, layout, system, findings);
 }
 
-export function writeFindings(
-  writer: PdfWriter,
-  { serif, sans }: PdfFonts,
-  findings: readonly Finding[],
-): void {
-  const bodyStyle: PdfTextStyle = { font: sans, size: PDF_FONT_SIZES.body, color: 'text' };
+export function writeFindings(writer: PdfWriter, findings: readonly Finding[]): void {
+  const bodyStyle: PdfTextStyle = { size: PDF_FONT_SIZES.body, color: 'text' };
   const entryHeight = 5 * bodyStyle.size * PDF_LINE_HEIGHT_RATIO;
   writer.y += PDF_SPACING.paragraph;
   writer.reserveHeight(entryHeight + 2 * PDF_SPACING.section);
   writer.writeParagraph(`Findings: ${formatFindingCounts(findings)}`, {
-    font: serif,
     size: PDF_FONT_SIZES.heading,
     color: 'text',
   });
 
   for (const [index, { ruleId, severity, bar, title, message, suggestion }] of findings.entries()) {
     const titleStyle = {
-      font: serif,
       size: PDF_FONT_SIZES.findingTitle,
       color: SEVERITY_TEXT_COLORS[severity],
     };
