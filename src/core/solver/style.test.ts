@@ -23,12 +23,10 @@ const getMean = (items, getValue) => sumBy(items, (item) => Number(getValue(item
 
 function listMoves(exercise) {
   const steps = listSteps(exercise);
-  return steps
-    .slice(1)
-    .map((step, index) => ({
-      size: Math.abs(step - steps[index]),
-      isUndo: step === steps[index - 1],
-    }));
+  return steps.slice(1).map((step, index) => ({
+    size: Math.abs(step - steps[index]),
+    isUndo: step === steps[index - 1],
+  }));
 }
 
 function listInnerBars(exercise) {
