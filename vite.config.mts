@@ -17,8 +17,9 @@ function createWorkletsPlugin(): Plugin {
       if (
         !WORKLET_MODULE_PATTERN.test(filename) ||
         !/worklet|react-native-reanimated|react-native-gesture-handler/.test(code)
-      )
+      ) {
         return null;
+      }
       const result = await transformAsync(code, {
         filename,
         babelrc: false,

@@ -1,6 +1,6 @@
 import { DRAG_ACTIVATION_DISTANCE, SCROLL_ACTIVATION_DISTANCE } from '../src/config/editor';
 
-/** On a phone, pressing a button leaves the focus, and so the keyboard, in the current text field. */
+/** On a phone, pressing a button leaves the focus in the current text field. */
 function keepTextFocus(event: MouseEvent): void {
   const isTextField = event.target instanceof HTMLInputElement && event.target.type !== 'checkbox';
   if (!isTextField) event.preventDefault();
@@ -14,8 +14,9 @@ function startDragScroll(start: PointerEvent): void {
   const drag = new AbortController();
   let isScrolling = false;
   const handleMove = ({ clientX, clientY }: PointerEvent) => {
-    if (!isScrolling && Math.abs(clientY - start.clientY) > DRAG_ACTIVATION_DISTANCE)
+    if (!isScrolling && Math.abs(clientY - start.clientY) > DRAG_ACTIVATION_DISTANCE) {
       return drag.abort();
+    }
     isScrolling ||= Math.abs(clientX - start.clientX) > SCROLL_ACTIVATION_DISTANCE;
     if (isScrolling) scroller.scrollLeft = startScrollLeft + start.clientX - clientX;
   };

@@ -104,8 +104,9 @@ function writeManifest(names: readonly string[]): void {
 }
 
 try {
-  for (const program of ['fluidsynth', 'lame'])
+  for (const program of ['fluidsynth', 'lame']) {
     assert(which.sync(program, { nothrow: true }), `program "${program}" is not on PATH`);
+  }
   assert(existsSync(SOUNDFONT_PATH), `soundfont "${SOUNDFONT_PATH}" does not exist`);
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const midiNumbers = [

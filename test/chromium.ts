@@ -6,8 +6,9 @@ function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     COMMAND_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
   return executablePath;
 }
 

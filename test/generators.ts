@@ -38,8 +38,13 @@ export function generateCantus(barCount: number, seed: number): Cantus {
     const pitch = createPitch(previous.step + move);
     const isInRange = pitch.step >= finalStep - 1 && pitch.step <= finalStep + STEPS.sixth;
     const repeatsPenultimate = pitches.length === barCount - 3 && pitch.step === finalStep + 1;
-    if (isInRange && !repeatsPenultimate && !isAugmentedOrDiminished(getInterval(previous, pitch)))
+    if (
+      isInRange &&
+      !repeatsPenultimate &&
+      !isAugmentedOrDiminished(getInterval(previous, pitch))
+    ) {
       pitches.push(pitch);
+    }
   }
   return createCantus(mode, [...pitches, createPitch(finalStep + 1), createPitch(finalStep)]);
 }

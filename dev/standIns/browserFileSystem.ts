@@ -36,7 +36,8 @@ export const browserFileSystem: FileSystem = {
   deleteFile: (filePath) => del(filePath, store),
   async createDirectory(directory) {
     const names = directory.split('/');
-    for (const depth of createRange(1, names.length))
+    for (const depth of createRange(1, names.length)) {
       await set(names.slice(0, depth).join('/'), { kind: 'directory' }, store);
+    }
   },
 };

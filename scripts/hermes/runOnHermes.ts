@@ -39,8 +39,9 @@ export async function buildEngineBundle(entryPath: string): Promise<string> {
 /** `packageDirectory` is relative to node_modules and holds one directory for each platform. */
 export function getHermesBinaryPath(packageDirectory: string, binaryName: string): string {
   const binaryDirectory = BINARY_DIRECTORIES[process.platform];
-  if (!binaryDirectory)
+  if (!binaryDirectory) {
     throw new Error(`${binaryName} has no build for platform "${process.platform}"`);
+  }
   return path.resolve('node_modules', packageDirectory, binaryDirectory, binaryName);
 }
 

@@ -35,6 +35,14 @@ test('Export PDF shares a PDF', async ({ app }) => {
   expect(bytes.toString('latin1', 0, 5)).toBe('%PDF-');
 });
 
+test('a share sheet that throws produces the failure message', async ({ app }) => {
+  await app.launchApp('demo=few&fail=export');
+
+  await app.tapButtons(/^For Thursday/, 'Export', /^MuseScore/);
+
+  await expect(app.getText('Export failed; try again')).toBeVisible();
+});
+
 test('an imported file is reviewed, corrected and checked', async ({ app, page }) => {
   await app.importFile(
     'homework.xml',

@@ -63,3 +63,15 @@ test('playback stops when the screen is left', async ({ app, page }) => {
 
   await expect(app.getButton('Play')).toBeVisible();
 });
+
+test('playback pauses when the app leaves the foreground', async ({ app, page }) => {
+  await app.tapButtons('Play');
+  await page.getByTestId(/^highlight-bar/).waitFor();
+
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+  await expect(app.getButton('Resume')).toBeVisible();
+});

@@ -23,8 +23,9 @@ class FakeParameter implements GraphParameter {
   readonly targets: { value: number; time: number }[] = [];
 
   setTargetAtTime(value: number, time: number): void {
-    if (this.targets.push({ value, time }) > MAX_PARAMETER_EVENT_COUNT)
+    if (this.targets.push({ value, time }) > MAX_PARAMETER_EVENT_COUNT) {
       throw new RangeError(`parameter has over ${MAX_PARAMETER_EVENT_COUNT} events`);
+    }
   }
 }
 
@@ -53,8 +54,9 @@ class FakeNode implements GraphSource {
   }
 
   start(time: number, offset = 0, duration?: number): void {
-    if (time === 0 || duration !== undefined)
+    if (time === 0 || duration !== undefined) {
       throw new Error('start() needs an absolute time and no duration');
+    }
     this.startTime = time;
     this.offset = offset;
   }
@@ -129,8 +131,9 @@ export class FakeAudioOutput implements AudioOutput, AudioGraph {
   }
 
   async loadSample(name: string): Promise<SampleBuffer> {
-    if (this.failingOperation === 'loadSample')
+    if (this.failingOperation === 'loadSample') {
       throw new Error(`sample "${name}" failed to decode`);
+    }
     this.loadedSampleNames.push(name);
     const frames = new Float32Array(SAMPLE_RATE).fill(
       0.5,

@@ -72,8 +72,9 @@ export class FakeFileSystem implements FileSystem {
 
   async moveFile(sourcePath: string, targetPath: string): Promise<void> {
     this.beginStep(true);
-    if (this.platform === 'ios' && this.files.has(targetPath))
+    if (this.platform === 'ios' && this.files.has(targetPath)) {
       throw new Error(`EEXIST: targetPath "${targetPath}"`);
+    }
     this.files.set(targetPath, this.getFile(sourcePath));
     this.files.delete(sourcePath);
   }
@@ -97,8 +98,9 @@ export class FakeFileSystem implements FileSystem {
   }
 
   private assertRunning(): void {
-    if (this.hasFailed && this.failure?.kind === 'crash')
+    if (this.hasFailed && this.failure?.kind === 'crash') {
       throw new Error('the process has crashed');
+    }
   }
 
   private beginStep(needsSpace: boolean): void {

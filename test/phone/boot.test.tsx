@@ -37,11 +37,12 @@ async function performActions(bar, ...actionNames) {
 
 describe('the app that index.js registers', () => {
   it('checks a typed line', async () => {
-    for (const key of 'ac')
+    for (const key of 'ac') {
       fireEvent.changeText(
         screen.getByLabelText('Keyboard note entry', { includeHiddenElements: true }),
         key,
       );
+    }
 
     expect(await screen.findByText('Parallel fifths', {}, WAIT_OPTIONS)).toBeOnTheScreen();
   });

@@ -34,7 +34,7 @@ export function ChoiceControl<Value>({
   const styles = useStyles();
   const isSegmented = variant === 'segments';
   const selectedColor = isSegmented ? 'accent' : 'onAccent';
-  if (options.length === 1)
+  if (options.length === 1) {
     return (
       <Section title={title}>
         <ListCard>
@@ -42,6 +42,7 @@ export function ChoiceControl<Value>({
         </ListCard>
       </Section>
     );
+  }
   return (
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={isSegmented ? styles.track : styles.chips}>

@@ -122,8 +122,9 @@ function SheetModal({ isOpen, onClose, title, action, maxHeightShare = 1, childr
  */
 export function Sheet(props: SheetProps) {
   const [{ wasOpen, openingCount }, setHistory] = useState({ wasOpen: false, openingCount: 0 });
-  if (props.isOpen !== wasOpen)
+  if (props.isOpen !== wasOpen) {
     setHistory({ wasOpen: props.isOpen, openingCount: openingCount + Number(props.isOpen) });
+  }
   return openingCount > 0 && <SheetModal key={openingCount} {...props} />;
 }
 

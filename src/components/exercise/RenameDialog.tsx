@@ -15,8 +15,9 @@ export function RenameDialog({ exercise, onClose }: { exercise: Exercise; onClos
 
   function saveTitle(): void {
     if (error) return;
-    if (title.trim() !== exercise.title)
+    if (title.trim() !== exercise.title) {
       dispatch(updateExercise(exercise, { title: title.trim() }));
+    }
     onClose();
   }
 

@@ -26,7 +26,7 @@ export function ExcerptButton({
 }: ExcerptButtonProps) {
   const { audioEngine } = useRuntime();
   const isSounding = usePlaybackState((state) => state.excerptId === excerptId);
-  if (isSounding)
+  if (isSounding) {
     return (
       <Button
         label="Stop"
@@ -36,6 +36,7 @@ export function ExcerptButton({
         style={style}
       />
     );
+  }
   return (
     <Button
       label={label}

@@ -19,8 +19,9 @@ export function TempoSlider() {
   // A slider that is fed its own changes loops inside a sheet. It gets a new value, by remounting,
   // only when another slider has changed the tempo.
   const [slider, setSlider] = useState({ key: 0, initialTempo: tempo, reportedTempo: tempo });
-  if (tempo !== slider.reportedTempo)
+  if (tempo !== slider.reportedTempo) {
     setSlider({ key: slider.key + 1, initialTempo: tempo, reportedTempo: tempo });
+  }
 
   function handleChange(value: number): void {
     const reportedTempo = Math.round(value);

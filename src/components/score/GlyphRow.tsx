@@ -26,8 +26,9 @@ export function GlyphRow({ names, staffSpace, color = 'text', isTied }: GlyphRow
   const shapes: Shape[] = glyphs.map((glyph, index) =>
     createGlyph(glyph, { x: getX(index), y }, color),
   );
-  if (isTied)
+  if (isTied) {
     shapes.push(createTieCurve({ x: TIE.insetX * 2, y }, getX(1) + TIE.insetX / 2, 1, color));
+  }
   const depth = isTied ? TIE_DEPTH : Math.max(...glyphs.map(({ bottom }) => bottom));
   return (
     <ShapeCanvas

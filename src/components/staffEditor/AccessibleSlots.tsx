@@ -71,10 +71,11 @@ export const AccessibleSlots = memo(function AccessibleSlots({
     const action = ACTIONS.find(({ name }) => name === actionName)?.name ?? 'activate';
     if (note && action === 'activate') editing.onSelectNote(note);
     else if (note && action !== 'activate') editing.onEdit(createCommandEdit(action, score, note));
-    else if (action !== 'delete')
+    else if (action !== 'delete') {
       editing.onEdit(
         createSlotEdit({ tick }, getReferenceStep(score, tick), editing.inputDuration),
       );
+    }
   });
 
   return slots.map((slot) => (

@@ -146,7 +146,7 @@ const useStyles = createStylesHook((colors) => ({
     bottom: 0,
     width: BORDER_WIDTH,
     backgroundColor: colors.border,
-    boxShadow: `2px 0 5px ${colors.staffLine}`,
+    boxShadow: `2px 0 5px ${colors.border}`,
   },
   paper: {
     flexDirection: 'row',

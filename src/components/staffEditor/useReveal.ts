@@ -31,8 +31,9 @@ export function useReveal(
     let revealedBar: number | undefined;
     return audioEngine.subscribeToState(() => {
       const { bar } = audioEngine.getState();
-      if (bar !== undefined && bar !== revealedBar)
+      if (bar !== undefined && bar !== revealedBar) {
         reveal(getBarStartTick(bar), getBarStartTick(bar + 1) - 1);
+      }
       revealedBar = bar;
     });
   }, [audioEngine, reveal]);

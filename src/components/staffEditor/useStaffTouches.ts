@@ -58,8 +58,9 @@ export function useStaffTouches(
       !target.isOnNotehead && target.slot.tick >= getFirstWritableTick(layout.score.line.species);
     previewOpacity.setValue(OPACITIES.previewNote);
     if (!isWritable) setPreview(undefined);
-    else if (target.step !== preview?.step || target.slot.tick !== preview.slot.tick)
+    else if (target.step !== preview?.step || target.slot.tick !== preview.slot.tick) {
       setPreview({ ...target, visibleRange: getVisibleRange() });
+    }
   }
 
   const submitEdit = useStableCallback(editing.onEdit);
@@ -78,8 +79,9 @@ export function useStaffTouches(
     const { note } = start.slot;
     touchRef.current = { start, startY: point.y, step: start.step, isDown: true };
     showPreview(start);
-    if (note && start.isOnNotehead)
+    if (note && start.isOnNotehead) {
       longPressTimerRef.current = setTimeout(() => deleteHeldNote(note), LONG_PRESS_DURATION_MS);
+    }
   });
 
   const onDrag = useStableCallback(({ y }: Point) => {

@@ -11,8 +11,9 @@ export function createDeviceAudioOutput(): AudioOutput {
   return {
     async acquireContext() {
       // Without its native module the library throws on import, which Metro treats as fatal.
-      if (!TurboModuleRegistry.get('AudioAPIModule'))
+      if (!TurboModuleRegistry.get('AudioAPIModule')) {
         throw new Error('native module "AudioAPIModule" is not linked');
+      }
       const audio = await import('react-native-audio-api');
       if (!context) {
         context = new audio.AudioContext();

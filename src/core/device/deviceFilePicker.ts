@@ -9,8 +9,9 @@ async function readPickedFile(uri: string): Promise<Uint8Array> {
     files: [{ uri, fileName: 'import' }],
     destination: 'cachesDirectory',
   });
-  if (copy.status === 'error')
+  if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed for uri "${uri}": ${copy.copyError}`);
+  }
   return readNativeFile(decodeURIComponent(copy.localUri));
 }
 

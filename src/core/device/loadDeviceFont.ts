@@ -6,7 +6,8 @@ import type { FontName } from '../../config/theme';
 import { readNativeFile } from './nativeFiles';
 
 export async function loadDeviceFont(name: FontName): Promise<Uint8Array> {
-  if (Platform.OS === 'android')
+  if (Platform.OS === 'android') {
     return fromBase64(await readFileAssets(`fonts/${name}.ttf`, 'base64'));
+  }
   return readNativeFile(`${MainBundlePath}/${name}.ttf`);
 }

@@ -101,8 +101,9 @@ function wrapBars(bars: readonly BarSpacing[], maxWidth: number): BarSpacing[][]
 export function justifyBars(bars: readonly BarSpacing[], width: number): BarSpacing[][] {
   const rowCount = wrapBars(bars, width).length;
   let balancedWidth = getTotalWidth(bars) / rowCount;
-  while (balancedWidth < width && wrapBars(bars, balancedWidth).length > rowCount)
+  while (balancedWidth < width && wrapBars(bars, balancedWidth).length > rowCount) {
     balancedWidth += 1;
+  }
   return wrapBars(bars, Math.min(width, balancedWidth)).map((row) => {
     const factor = Math.min(
       width / getTotalWidth(row),

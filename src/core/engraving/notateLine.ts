@@ -32,8 +32,9 @@ function isBeamed(first: Note | undefined, second: Note | undefined): boolean {
     second?.duration !== 'eighth' ||
     first.isRest ||
     second.isRest
-  )
+  ) {
     return false;
+  }
   const startTick = getStartTick(first);
   return (
     startTick % DURATION_TICKS.quarter === 0 &&

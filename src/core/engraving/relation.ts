@@ -26,7 +26,7 @@ function connectPoints(points: readonly Point[]): Segment[] {
   });
 }
 
-/** Returns strokes that join the notes of `finding` and, for a rule of motion, their cantus notes. */
+/** Returns strokes that join the notes of `finding` and, for a motion rule, their cantus notes. */
 export function layoutRelation(
   { score, staves }: ScoreLayout,
   system: SystemLayout,
@@ -39,8 +39,9 @@ export function layoutRelation(
   );
   const { cantusStaff } = staves;
   const { cantus } = score;
-  if (getRule(finding.ruleId).topic !== 'motion' || !cantus || !cantusStaff)
+  if (getRule(finding.ruleId).topic !== 'motion' || !cantus || !cantusStaff) {
     return connectPoints(linePoints);
+  }
   const cantusPoints = bars.map(({ bar, x, slotXs }) =>
     positionCantusNote(getItem(cantus.notes, bar - 1), x + getItem(slotXs, 0), cantusStaff),
   );

@@ -9,7 +9,7 @@ import { getStemDirection } from './stemShapes';
 /** A cubic curve reaches this share of the height of its control points. */
 const CURVE_HEIGHT_RATIO = 0.75;
 
-/** Returns a tie beside the notehead at the start's height. `direction` is -1 for above, 1 for below. */
+/** Returns a tie for noteheads at height `y`. `direction` is -1 for above and 1 for below. */
 export function createTieCurve(
   { x: startX, y }: Point,
   endX: number,

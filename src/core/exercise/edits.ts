@@ -120,8 +120,9 @@ function removeNotes(line: Line, isRemoved: (note: Note) => boolean): EditResult
 /** Applies `edit` without mutation. An edit that changes nothing returns `line.notes` itself. */
 export function applyEdit(line: Line, edit: Edit): EditResult {
   if (edit.type === 'write') return writeNote(line, edit);
-  if (edit.type === 'clear')
+  if (edit.type === 'clear') {
     return removeNotes(line, (note) => getStartTick(note) >= edit.fromTick);
+  }
 
   const note = line.notes.find(({ id }) => id === edit.noteId);
   if (!note) return refuseEdit('Select a note first.');

@@ -57,7 +57,8 @@ export function duplicateExercise(exercise: Exercise): Exercise {
 export function findTitleError(title: string): string | undefined {
   const length = [...title.trim()].length;
   if (length === 0) return 'Give the exercise a title.';
-  if (length > MAX_TITLE_LENGTH)
+  if (length > MAX_TITLE_LENGTH) {
     return `A title can have up to ${MAX_TITLE_LENGTH} characters. This one has ${length}.`;
+  }
   return undefined;
 }

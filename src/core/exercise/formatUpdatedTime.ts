@@ -3,7 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format as formatDate } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-/** Returns "now", "2 min", "3 h", "Mon", "3 Jan" or "3 Jan 2025", whichever is shortest and clear. */
+/** Returns "now", "2 min", "3 h", "Mon", "3 Jan" or "3 Jan 2025". */
 export function formatUpdatedTime(updatedAt: string, now: Date): string {
   const minuteCount = differenceInMinutes(now, updatedAt);
   const dayCount = differenceInCalendarDays(now, updatedAt);

@@ -21,11 +21,12 @@ export function createDraftScore(notes: readonly Note[], clef: Clef): Score {
 
 export function validateDraft(notes: readonly Note[]): CantusValidation {
   const emptyIndex = notes.findIndex(({ bar }, index) => bar !== index + 1);
-  if (emptyIndex >= 0)
+  if (emptyIndex >= 0) {
     return {
       isValid: false,
       message: `Bar ${emptyIndex + 1} is empty. A cantus has a note in every bar.`,
     };
+  }
   return validateCantus(notes);
 }
 

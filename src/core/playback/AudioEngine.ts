@@ -189,10 +189,11 @@ export class AudioEngine {
       if (!this.graph) await yieldToEventLoop();
       this.graph = await this.output.acquireContext();
       await this.graph.resume();
-      if (this.requestedSchedule === schedule)
+      if (this.requestedSchedule === schedule) {
         this.scheduler = new Scheduler(this.graph, this.samples, schedule, () =>
           this.reportFailure(),
         );
+      }
     } catch {
       if (this.requestedSchedule === schedule) this.reportFailure();
     }

@@ -53,7 +53,8 @@ export class SampleCache {
   private storeSample(name: string, sample: Sample): void {
     this.samples.delete(name);
     this.samples.set(name, sample);
-    if (this.samples.size > MAX_CACHED_SAMPLE_COUNT)
+    if (this.samples.size > MAX_CACHED_SAMPLE_COUNT) {
       this.samples.delete(getItem([...this.samples.keys()], 0));
+    }
   }
 }

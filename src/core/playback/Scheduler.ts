@@ -50,8 +50,9 @@ export class Scheduler {
 
   stopPlayback(): void {
     clearInterval(this.timer);
-    for (const part of PARTS)
+    for (const part of PARTS) {
       this.mixer.releasePart(part, Math.max(this.nextTime, this.graph.currentTime));
+    }
     this.mixer.silenceOutput();
   }
 
@@ -83,8 +84,9 @@ export class Scheduler {
       for (const part of PARTS) {
         if (!tones.some((tone) => tone.part === part)) this.mixer.releasePart(part, this.nextTime);
       }
-      for (const tone of newTones)
+      for (const tone of newTones) {
         this.mixer.startTone(tone, this.requestSample(tone), this.nextTime);
+      }
 
       this.timeline.push({ tick: this.nextTick, time: this.nextTime });
       this.nextTick += 1;

@@ -108,8 +108,9 @@ function countHighestStep(
   isTied: boolean,
 ): number {
   if (!lastWritten) return source.isRest ? 0 : 1;
-  if (source.isRest || isTied || source.step < lastWritten.highestStep)
+  if (source.isRest || isTied || source.step < lastWritten.highestStep) {
     return lastWritten.highestStepCount;
+  }
   return source.step === lastWritten.highestStep ? lastWritten.highestStepCount + 1 : 1;
 }
 

@@ -24,8 +24,9 @@ function getTriggerMask(note: AnalyzedNote, context: LineContext): number {
   if (note.offset === 0 && note.interval.perfectClass) mask |= TRIGGER_BITS.perfectDownbeat;
   if (note.bar === 1 || note.bar === context.barCount) mask |= TRIGGER_BITS.outerBar;
   if (isReachedByLeap(note)) mask |= TRIGGER_BITS.leap;
-  if (note.isTied || note.previous?.isTied || note.previous?.previous?.isTied)
+  if (note.isTied || note.previous?.isTied || note.previous?.previous?.isTied) {
     mask |= TRIGGER_BITS.tie;
+  }
   return mask;
 }
 

@@ -35,10 +35,11 @@ function collectNotes(lastNote: AnalyzedNote | undefined): Note[] {
   for (let note = lastNote; note; note = note.lastWritten) {
     const { source, isTied } = note;
     if (source.id === CANDIDATE_ID) notes.push({ ...createNote(source), isGenerated: true });
-    else
+    else {
       notes.push(
         source.tiedFromPrevious === isTied ? source : { ...source, tiedFromPrevious: isTied },
       );
+    }
   }
   return notes.reverse();
 }
@@ -50,7 +51,7 @@ function* findBlockingNote(search: Search, gap: TickRange): SearchTask<Note | un
   return (continuation && search.space.writtenNotes.get(gap.endTick)) ?? root.last?.source;
 }
 
-/** Returns the node of `line` from which to search again: `barCount` bars before its first caution. */
+/** Returns the node of `line` that is `barCount` bars before its first caution. */
 function rewindLine(line: SearchNode, barCount: number, root: SearchNode): SearchNode {
   const tick = getBarStartTick(getOnset(getItem(line.cautionTicks, 0)).bar - barCount);
   let { last } = line;
@@ -94,7 +95,7 @@ function* searchCompletion(exercise: Counterpoint, seed: number): SearchTask<Sea
   const deadEnd = yield* findDeadEnd(search);
   if (deadEnd) return { status: 'blocked', noteId: (yield* findBlockingNote(search, deadEnd))?.id };
 
-  // A beam can miss every legal line, so backtracking has the last word.
+  // A beam can miss every legal line, so backtracking is the fallback.
   const root = createRootNode(space, space.gaps[0]?.startTick ?? space.endTick);
   const line =
     (yield* findStylishLine(search, root)) ??

@@ -43,8 +43,9 @@ function getViolationCost(
   return sumBy(violations, ({ rule: brokenRule, anchor }) => {
     const isFault = brokenRule.severity === 'fault';
     if (includesViolation(targets, brokenRule, anchor)) return Infinity;
-    if (includesViolation(space.writtenViolations, brokenRule, anchor))
+    if (includesViolation(space.writtenViolations, brokenRule, anchor)) {
       return isFault ? REMAINING_FAULT_COST : 0;
+    }
     return isFault || brokenRule === rule ? Infinity : NEW_CAUTION_COST;
   });
 }

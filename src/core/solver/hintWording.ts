@@ -38,12 +38,15 @@ export function formatHintReason(note: AnalyzedNote, context: LineContext): stri
   }
   if (note.isTied) return `It stays consonant, ${harmony}, and keeps the syncopation going.`;
   if (note.resolvedSuspension) return `It resolves the suspension down by step, to ${harmony}.`;
-  if (note.endTick === getBarStartTick(context.barCount))
+  if (note.endTick === getBarStartTick(context.barCount)) {
     return `It is ${harmony}, and leads into the last note.`;
-  if (!note.interval.isConsonant)
+  }
+  if (!note.interval.isConsonant) {
     return `It is ${harmony}: a dissonance that passes lightly, by step on a weak beat.`;
-  if (isCambiataTarget(note, context))
+  }
+  if (isCambiataTarget(note, context)) {
     return `The leap of a third to ${harmony} makes a cambiata, which then steps up.`;
+  }
   if (note.duration === 'half' && note.offset > 0 && context.allowsTies) {
     return `It is ${harmony}, and a consonance here can prepare a tie into the next bar.`;
   }

@@ -76,8 +76,9 @@ function listViableCandidates(
 ): SearchNode[] {
   const viableCandidates: SearchNode[] = [];
   for (const candidate of rankCandidates(search, tick)) {
-    if (runTask(findLegalContinuation(search, candidate, endTick)))
+    if (runTask(findLegalContinuation(search, candidate, endTick))) {
       viableCandidates.push(candidate);
+    }
     if (viableCandidates.length === count) break;
   }
   return viableCandidates;

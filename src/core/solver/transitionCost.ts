@@ -22,8 +22,9 @@ function getMoveCost(attack: AnalyzedNote, previous: AnalyzedNote, move: number)
     attack.duration === 'eighth' && move === 1 && attack.previous?.move === -1;
   if (move === -attack.move && !isOrnamentalTurn) {
     cost += weights.undoneMove;
-    if (isDissonant && previous.duration === 'half' && !previous.isTied)
+    if (isDissonant && previous.duration === 'half' && !previous.isTied) {
       cost += weights.slowNeighborNote;
+    }
   }
   return cost;
 }
@@ -91,7 +92,8 @@ export function getTransitionCost(
   if (canBeTied) cost += weights.missedTie;
   if (move * (note.cantusNote.step - previous.cantusNote.step) > 0) cost += weights.similarMotion;
   if (move < -1 && isInCadence(note, context)) cost += weights.leapDownAtCadence * (move + 1) ** 2;
-  if (note.accidental !== 'none' && !isAccidentalNeeded(previous, note, context))
+  if (note.accidental !== 'none' && !isAccidentalNeeded(previous, note, context)) {
     cost += weights.unneededAccidental;
+  }
   return cost;
 }

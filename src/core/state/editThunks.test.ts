@@ -139,10 +139,11 @@ describe('random edit sequences', () => {
       line.species === 5 ? duration : SPECIES_DEFINITIONS[line.species].defaultDuration;
     if (command) editor.dispatch(runNoteCommand(command));
     else if (fromTick !== undefined) editor.dispatch(editLine({ type: 'clear', fromTick }));
-    else
+    else {
       editor.dispatch(
         editLine(createSlotEdit(findSlot(line, pointerTick, inputDuration), step, inputDuration)),
       );
+    }
   }
 
   function assertAfterGestures(assertEditor) {

@@ -94,8 +94,9 @@ export function editLine(...edits: Edit[]): AppThunk {
     if (notes === exercise.notes) return;
     dispatch(commitNotes(exercise, notes, editedNote));
     haptics.triggerFeedback(editedNote ? 'write' : 'delete');
-    if (editedNote && selectSettings(getState()).soundOnWrite)
+    if (editedNote && selectSettings(getState()).soundOnWrite) {
       audioEngine.previewNote({ ...exercise, notes }, getStartTick(editedNote));
+    }
   };
 }
 
@@ -103,8 +104,9 @@ export function runNoteCommand(command: NoteCommand): AppThunk {
   return (dispatch, getState) => {
     const exercise = selectOpenExercise(getState());
     const note = selectSelectedNote(getState());
-    if (exercise && note)
+    if (exercise && note) {
       dispatch(editLine(createCommandEdit(command, createScore(exercise), note)));
+    }
   };
 }
 

@@ -32,8 +32,9 @@ export function focusNote(note: Note, finding?: Finding): AppThunk {
         cursorStartTick: getEndTick(note),
       }),
     );
-    if (expandedFinding)
+    if (expandedFinding) {
       dispatch(editorActions.setExpansion({ findingId: expandedFinding.id, isPinned: true }));
+    }
   };
 }
 

@@ -31,8 +31,9 @@ export function flushSaves(): AppThunk<Promise<void>> {
           }),
         );
       } catch {
-        if (getState().library.unsaved.some(({ id }) => id === exercise.id))
+        if (getState().library.unsaved.some(({ id }) => id === exercise.id)) {
           dispatch(libraryActions.failSave(exercise.id));
+        }
       }
     };
     await Promise.all(getState().library.unsaved.map(saveExercise));

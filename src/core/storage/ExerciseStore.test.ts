@@ -165,11 +165,12 @@ describe.each(PLATFORMS)('ExerciseStore on %s', (platform) => {
 
   describe('a large library', () => {
     beforeEach(() => {
-      for (const number of createRange(1, 30))
+      for (const number of createRange(1, 30)) {
         fileSystem.putFile(
           `${number}.json`,
           encodeExerciseFile(createExercise({ ...exercise, title: String(number) })),
         );
+      }
     });
 
     it('delivers the newest files first', async () => {

@@ -64,8 +64,9 @@ export class ExerciseStore {
   async loadExercises(onBatch: () => void = () => undefined): Promise<LoadReport> {
     const inaccessibleFileNames: string[] = [];
     const loadBatch = async (files: readonly FileInfo[]) => {
-      for (const file of files)
+      for (const file of files) {
         await this.loadFile(file).catch(() => inaccessibleFileNames.push(file.name));
+      }
       onBatch();
     };
 
@@ -100,8 +101,9 @@ export class ExerciseStore {
 
       if (
         createBaseName(previousTitle).toLowerCase() === createBaseName(exercise.title).toLowerCase()
-      )
+      ) {
         return;
+      }
       const newName = await this.createFileName(exercise);
       await deleteWorkingFiles(this.fileSystem, name);
       await this.fileSystem.moveFile(name, newName);
@@ -152,8 +154,9 @@ export class ExerciseStore {
   private async listRecoveredFiles(failedNames: string[]): Promise<FileInfo[]> {
     const files = await this.fileSystem.listFiles('');
     const interruptedNames = listInterruptedNames(files);
-    for (const name of interruptedNames)
+    for (const name of interruptedNames) {
       await recoverFile(this.fileSystem, name).catch(() => failedNames.push(name));
+    }
     return interruptedNames.length > 0 ? this.fileSystem.listFiles('') : files;
   }
 
@@ -191,8 +194,13 @@ export class ExerciseStore {
     if (name === undefined || !(await this.fileSystem.hasPath(name))) return name;
     const knownFile = this.filesByName.get(name);
     const current = await readExercise(this.fileSystem, name);
-    if (knownFile && !(current instanceof InputError) && hasSameContent(knownFile.content, current))
+    if (
+      knownFile &&
+      !(current instanceof InputError) &&
+      hasSameContent(knownFile.content, current)
+    ) {
       return name;
+    }
     this.unregisterFile(name);
     return undefined;
   }

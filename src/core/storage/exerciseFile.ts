@@ -22,8 +22,9 @@ function assertCantusIsConsistent({ cantusId, customCantus }: Exercise): void {
     throw createFieldError('customCantus', 'it must be present exactly when cantusId is “custom”');
   }
   const index = customCantus?.notes.findIndex(({ bar }, noteIndex) => bar !== noteIndex + 1) ?? -1;
-  if (index >= 0)
+  if (index >= 0) {
     throw createFieldError(`customCantus.notes[${index}].bar`, `expected ${index + 1}`);
+  }
 }
 
 function assertNotesAreConsistent(exercise: Exercise): void {
@@ -32,19 +33,22 @@ function assertNotesAreConsistent(exercise: Exercise): void {
   const ids = new Set<string>();
   const occupiedTicks = new Uint8Array(barCount * TICKS_PER_BAR);
   notes.forEach((note, index) => {
-    if (note.bar > barCount)
+    if (note.bar > barCount) {
       throw createFieldError(
         `notes[${index}].bar`,
         `bar ${note.bar} is past the ${barCount} bars of the cantus`,
       );
-    if (ids.has(note.id))
+    }
+    if (ids.has(note.id)) {
       throw createFieldError(`notes[${index}].id`, 'another note has the same id');
+    }
     ids.add(note.id);
     // The part of a note past its barline is a fault for the checker, not an invalid file.
     const endTick = Math.min(getEndTick(note), note.bar * TICKS_PER_BAR);
     for (let tick = getStartTick(note); tick < endTick; tick++) {
-      if (occupiedTicks[tick])
+      if (occupiedTicks[tick]) {
         throw createFieldError(`notes[${index}].beat`, `two notes overlap in bar ${note.bar}`);
+      }
       occupiedTicks[tick] = 1;
     }
   });
@@ -86,8 +90,9 @@ export function parseExerciseFile(text: string): Exercise {
 
 export function decodeExerciseFile(bytes: Uint8Array): Exercise {
   const text = legacyHookDecode(bytes);
-  if (text.includes(REPLACEMENT_CHARACTER))
+  if (text.includes(REPLACEMENT_CHARACTER)) {
     throw new InputError('The file’s text is damaged, or was not saved as UTF-8.');
+  }
   return parseExerciseFile(text);
 }
 

@@ -14,8 +14,9 @@ export async function findFreeName(
   isTaken: (name: string) => Promise<boolean>,
 ): Promise<string> {
   let name = fileName;
-  for (let number = 2; await isTaken(name); number++)
+  for (let number = 2; await isTaken(name); number++) {
     name = fileName.replace(/(\.[^.]*)?$/, ` ${number}$1`);
+  }
   return name;
 }
 

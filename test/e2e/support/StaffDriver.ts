@@ -58,13 +58,15 @@ export class StaffDriver {
   /** Taps in `notes`, choosing each value and accidental on the buttons. */
   async writeNotes(notes: readonly Note[]): Promise<void> {
     for (const note of getSoundingNotes(notes)) {
-      if (this.score.line.species === 5)
+      if (this.score.line.species === 5) {
         await this.page.getByRole('radio', { name: `${note.duration} note` }).tap();
+      }
       await this.tapPitch(note.bar, note.beat * TICKS_PER_BAR, formatNeighbor(note, 0));
-      if (note.accidental !== 'none' && !note.tiedFromPrevious)
+      if (note.accidental !== 'none' && !note.tiedFromPrevious) {
         await this.page
           .getByRole('button', { name: capitalizeText(note.accidental), exact: true })
           .tap();
+      }
     }
   }
 

@@ -1,10 +1,15 @@
 import { MAX_IMPORT_FILE_BYTES } from '../../../src/config/limits';
-import { createExercise } from '../../../src/core/exercise/exercise';
-import { getFuxSolution } from '../../../src/core/exercise/fuxSolutions';
 import { ALL_SPECIES } from '../../../src/core/exercise/model';
 import { formatSpecies } from '../../../src/core/exercise/species';
-import { exportMusicXml } from '../../../src/core/formats/export/exportMusicXml';
 import type { AppDriver } from './AppDriver';
+import {
+  createCantusSteps,
+  createImportSteps,
+  createTapSteps,
+  LESSON,
+  pauseInBarTwo,
+  stallSearch,
+} from './stateSteps';
 
 export interface AppScreenState {
   readonly name: string;
@@ -19,45 +24,8 @@ export interface AppScreenState {
 }
 
 const FEW = 'demo=few';
-const LESSON = /^For Thursday/;
 const FLORID = /^Florid sketch/;
 const LESSON_MENU = /^Actions for For Thursday/;
-
-const createTapSteps =
-  (...names: (string | RegExp)[]) =>
-  (app: AppDriver) =>
-    app.tapButtons(...names);
-
-const createCantusSteps = (keys: string) => async (app: AppDriver) => {
-  await app.tapButtons('New exercise', 'Write your own');
-  await app.page.getByLabel('Keyboard note entry').pressSequentially(keys);
-};
-
-const createImportSteps = (editText: (text: string) => string) => (app: AppDriver) =>
-  app.importFile(
-    'Week 4.musicxml',
-    editText(
-      exportMusicXml(createExercise({ ...getFuxSolution('73'), title: 'Week 4, suspensions' })),
-    ),
-  );
-
-async function pauseInBarTwo(app: AppDriver): Promise<void> {
-  await app.tapButtons(LESSON, 'Play');
-  await app.page.getByTestId('highlight-bar-2').waitFor();
-  await app.tapButtons('Pause');
-}
-
-/** Makes the search yield at once, and keeps it from resuming. The accessibility scan keeps its timers. */
-async function stallSearch(app: AppDriver): Promise<void> {
-  await app.createExercise(5);
-  await app.page.evaluate(`{
-    const [readClock, startTimer] = [Date.now, setTimeout];
-    let skewMs = 0;
-    Date.now = () => readClock() + (skewMs += 5);
-    window.setTimeout = (callback, delayMs) => (delayMs === 0 && !window.axe ? 0 : startTimer(callback, delayMs));
-  }`);
-  await app.tapButtons('Finish my line');
-}
 
 export const APP_STATES: readonly AppScreenState[] = [
   { name: 'library-loading', query: 'stall=storage', text: 'Library' },

@@ -48,8 +48,9 @@ export function EditorScore({ layout }: { layout: EditorLayout }) {
       ),
   };
 
-  if (layout === 'tabletLandscape' || layout === 'tabletPortrait')
+  if (layout === 'tabletLandscape' || layout === 'tabletPortrait') {
     return <WrappedStaffEditor score={score} editing={editing} />;
+  }
   return (
     <ScrollingStaffEditor
       score={score}

@@ -9,8 +9,9 @@ export type EditorLayout = 'phone' | 'compact' | 'landscape' | 'tabletPortrait' 
 export function useEditorLayout(): EditorLayout {
   const { width, height } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();
-  if (Math.min(width, height) >= MIN_TABLET_SIZE)
+  if (Math.min(width, height) >= MIN_TABLET_SIZE) {
     return width > height ? 'tabletLandscape' : 'tabletPortrait';
+  }
   if (width > height) return 'landscape';
   return height < MIN_FULL_EDITOR_HEIGHT || fontScale > MAX_FONT_SCALES.display
     ? 'compact'

@@ -42,7 +42,7 @@ function DraftStatus({
   notes: readonly Note[];
   validation: CantusValidation;
 }) {
-  if (validation.isValid)
+  if (validation.isValid) {
     return (
       <Banner
         icon={CircleCheckIcon}
@@ -50,6 +50,7 @@ function DraftStatus({
         message={`${capitalizeText(addArticle(formatMode(validation.cantus.mode)))} cantus of ${notes.length} bars, ready to use.`}
       />
     );
+  }
   const instructions = `Tap the staff to write ${MIN_CANTUS_BAR_COUNT} to ${MAX_CANTUS_BAR_COUNT} whole notes. Start and end on D, E, F, G, A or C, and reach the last note by step from above.`;
   return (
     <Banner
@@ -73,11 +74,12 @@ export function OwnCantusScreen({ navigation }: ScreenProps<'OwnCantus'>) {
   );
 
   function acceptCantus(): void {
-    if (validation.isValid)
+    if (validation.isValid) {
       navigation.popTo('NewExercise', {
         cantus: validation.cantus,
         writtenCantus: validation.cantus,
       });
+    }
   }
 
   return (

@@ -58,8 +58,9 @@ export function useCantusDraft(clef: Clef) {
           : tick,
     });
     haptics.triggerFeedback(result.editedNote ? 'write' : 'delete');
-    if (result.editedNote && soundOnWrite)
+    if (result.editedNote && soundOnWrite) {
       audioEngine.previewNote(createSinglePitchCounterpoint(result.editedNote), 0);
+    }
   }
 
   const editing: StaffEditing = {

@@ -47,13 +47,14 @@ function createChordNode(
   partNotes: readonly Note[],
 ): XmlNode {
   const durationType = createXmlNode('durationType', note.duration);
-  if (note.isRest)
+  if (note.isRest) {
     return createXmlNode(
       'Rest',
       note.duration === 'whole'
         ? createXmlFields({ durationType: 'measure', duration: '2/2' })
         : [durationType],
     );
+  }
   const index = partNotes.indexOf(note);
   return createXmlNode('Chord', [
     durationType,

@@ -49,11 +49,12 @@ function guessMode(score: SourceScore, cantusIndex: number): Mode {
   const mode = MODES.find(
     (candidate) => countFifths(findModeShift(finalNote, candidate)) + score.fifths === 0,
   );
-  if (!mode)
+  if (!mode) {
     throw createBarError(
       finalNote.bar,
       'ends the cantus on a note that is not the final of one of the six modes.',
     );
+  }
   return mode;
 }
 

@@ -112,10 +112,11 @@ describe('a mutated file', () => {
       fc.array(fc.tuple(fc.nat(lines.length - 1), valueArbitrary), { minLength: 1, maxLength: 4 }),
       (mutations) => {
         const mutatedLines = [...lines];
-        for (const [index, value] of mutations)
+        for (const [index, value] of mutations) {
           mutatedLines[index] = lines[index].replace(/(<[^>]+>)[^<]+(<\/.*)/, (_, start, end) =>
             value === undefined ? '' : start + value + end,
           );
+        }
 
         expect(['imported', 'refused']).toContain(getOutcome(strToU8(mutatedLines.join('\n'))));
       },

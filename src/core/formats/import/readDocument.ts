@@ -91,11 +91,13 @@ export function readDocument(bytes: Uint8Array): XmlElement {
   assertFileSize(bytes.length, MAX_IMPORT_FILE_BYTES);
   const isArchive = String.fromCharCode(...bytes.subarray(0, 2)) === 'PK';
   const root = isArchive ? parseArchive(bytes) : parseRoot(bytes);
-  if (root?.name === 'score-timewise')
+  if (root?.name === 'score-timewise') {
     throw new InputError('The file is timewise MusicXML. Save it as ordinary, partwise MusicXML.');
-  if (root?.name !== 'score-partwise')
+  }
+  if (root?.name !== 'score-partwise') {
     throw new InputError(
       'The file is not MusicXML. In your notation program, export the score as MusicXML.',
     );
+  }
   return root;
 }

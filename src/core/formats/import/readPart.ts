@@ -63,8 +63,9 @@ function readAttributes(element: XmlElement, bar: number, part: SourcePart): voi
     };
   }
   const writtenFifths = findText(element, 'key', 'fifths');
-  if (writtenFifths)
+  if (writtenFifths) {
     part.keys.push({ bar, fifths: Number(writtenFifths) + countFifths(part.transposition) });
+  }
   const beats = findText(element, 'time', 'beats');
   const meter = `${beats}/${findText(element, 'time', 'beat-type')}`;
   if (beats && !SUPPORTED_METERS.includes(meter)) part.foreignMeters.push({ bar, meter });
@@ -78,8 +79,9 @@ export function countFifths(distance: SpelledPitch): number {
 /** Multiplies before it divides, which keeps the result exact for any `divisions`. */
 function readTickCount(element: XmlElement, bar: number, { divisions }: SourcePart): number {
   const tickCount = (Number(findText(element, 'duration')) * DURATION_TICKS.quarter) / divisions;
-  if (!Number.isFinite(tickCount))
+  if (!Number.isFinite(tickCount)) {
     throw createBarError(bar, 'has a note without a readable length.');
+  }
   return tickCount;
 }
 
@@ -91,16 +93,19 @@ function readPitch(element: XmlElement, bar: number, { transposition }: SourcePa
   const step = natural.step + transposition.step;
   const semitone =
     getMidiNumber(natural) + Number(findText(pitch, 'alter') ?? 0) + transposition.semitone;
-  if (!Number.isInteger(step) || !Number.isInteger(semitone))
+  if (!Number.isInteger(step) || !Number.isInteger(semitone)) {
     throw createBarError(bar, 'has a note between the semitones.');
+  }
   return { step, semitone };
 }
 
 function assertPlainNote(element: XmlElement, bar: number): void {
-  if (findChild(element, 'grace') ?? findChild(element, 'cue'))
+  if (findChild(element, 'grace') ?? findChild(element, 'cue')) {
     throw createBarError(bar, 'has a grace or cue note, which species counterpoint does not use.');
-  if (findChild(element, 'time-modification'))
+  }
+  if (findChild(element, 'time-modification')) {
     throw createBarError(bar, 'has a tuplet, which species counterpoint does not use.');
+  }
 }
 
 function readNote(
@@ -119,13 +124,16 @@ function readNote(
       `has a ${foreignMeter.meter} time signature. Only 2/2 and 4/4 can be imported.`,
     );
   }
-  if (findChild(element, 'dot'))
+  if (findChild(element, 'dot')) {
     throw createBarError(bar, 'has a dotted note. Write it as two tied notes.');
+  }
   const duration = isBreve ? 'whole' : findDuration(tickCount);
-  if (!duration || !Number.isInteger(offset))
+  if (!duration || !Number.isInteger(offset)) {
     throw createBarError(bar, 'has a value other than a whole, half, quarter or eighth.');
-  if (offset < 0 || offset + DURATION_TICKS[duration] > TICKS_PER_BAR)
+  }
+  if (offset < 0 || offset + DURATION_TICKS[duration] > TICKS_PER_BAR) {
     throw createBarError(bar, 'holds more than its time signature allows.');
+  }
 
   const ties = [
     ...listChildren(element, 'tie'),
@@ -161,8 +169,9 @@ function readMeasure(measure: XmlElement, bar: number, part: SourcePart): void {
       chordOffset = offset;
       offset += tickCount;
     }
-    if (!findChild(element, 'rest'))
+    if (!findChild(element, 'rest')) {
       part.notes.push(readNote(element, bar, chordOffset, tickCount, part));
+    }
   }
 }
 

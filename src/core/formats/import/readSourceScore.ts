@@ -47,8 +47,9 @@ function readTitle(root: XmlElement, warnings: string[]): string | undefined {
     return undefined;
   }
   const characters = [...text.replace(/\s+/g, ' ')];
-  if (characters.length > MAX_TITLE_LENGTH)
+  if (characters.length > MAX_TITLE_LENGTH) {
     warnings.push(`The title is shortened to ${MAX_TITLE_LENGTH} characters.`);
+  }
   return characters.slice(0, MAX_TITLE_LENGTH).join('');
 }
 
@@ -64,8 +65,9 @@ function readFifths(parts: readonly SourcePart[], barCount: number): number {
   const { keys } = findMinimum(parts, ({ transposition }) => Math.abs(countFifths(transposition)));
   const fifths = keys.find(({ bar }) => bar === 1)?.fifths ?? 0;
   const change = keys.find((key) => key.bar <= barCount && key.fifths !== fifths);
-  if (change)
+  if (change) {
     throw createBarError(change.bar, 'changes the key signature. An exercise stays in one mode.');
+  }
   return fifths;
 }
 
@@ -73,23 +75,26 @@ function assertSingleExercise(parts: readonly SourcePart[], barCount: number): v
   const endBar = parts
     .flatMap(({ sectionEndBars }) => sectionEndBars)
     .find((bar) => bar > 0 && bar < barCount);
-  if (endBar)
+  if (endBar) {
     throw createBarError(
       endBar,
       'ends on a double barline and more music follows. The file seems to hold several exercises; save each in a file of its own.',
     );
+  }
   const breve = parts
     .flatMap(({ notes }) => notes)
     .find(({ isBreve, bar }) => isBreve && bar < barCount);
-  if (breve)
+  if (breve) {
     throw createBarError(
       breve.bar,
       'has a breve. Only the last note can be longer than a whole note.',
     );
-  if (barCount > MAX_CANTUS_BAR_COUNT)
+  }
+  if (barCount > MAX_CANTUS_BAR_COUNT) {
     throw new InputError(
       `The music runs to bar ${barCount}, past the limit of ${MAX_CANTUS_BAR_COUNT} bars.`,
     );
+  }
 }
 
 /** Returns the last bar that strikes a note. Later bars only hold a final breve as tied notes. */
@@ -112,8 +117,9 @@ export function readSourceScore(bytes: Uint8Array): SourceScore {
   assertSingleExercise(parts, barCount);
 
   const warnings: string[] = [];
-  if (notes.some(({ isBreve, bar }) => isBreve || bar > barCount))
+  if (notes.some(({ isBreve, bar }) => isBreve || bar > barCount)) {
     warnings.push(`The long last note in bar ${barCount} is written as one whole note.`);
+  }
   const voices: SourceVoice[] = [];
   for (const part of parts) {
     for (const [, staffNotes] of sortBy([...groupBy(part.notes, ({ staff }) => staff)], ([staff]) =>
@@ -126,14 +132,16 @@ export function readSourceScore(bytes: Uint8Array): SourceScore {
           notes: voiceNotes,
         })),
       );
-      if (voices.length > 2)
+      if (voices.length > 2) {
         throw createThirdVoiceError(
           Math.max(...voices.slice(0, 3).map((voice) => voice.notes[0]?.bar ?? 1)),
         );
-      if (separated.unisonBars.length > 0)
+      }
+      if (separated.unisonBars.length > 0) {
         warnings.push(
           `A single note among the chords is read as a unison in ${formatBarList(separated.unisonBars)}.`,
         );
+      }
     }
   }
   const title = readTitle(root, warnings);

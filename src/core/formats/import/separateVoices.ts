@@ -32,11 +32,12 @@ function splitChords(notes: readonly SourceNote[]): SeparatedVoices {
   const extraNote = chords.find((chord) => chord.length > 2)?.[0];
   if (extraNote) throw createThirdVoiceError(extraNote.bar);
   const overlap = voices.map(findOverlap).find(Boolean);
-  if (overlap)
+  if (overlap) {
     throw createBarError(
       overlap.bar,
       'has separate voices on a staff that also has chords. Use one or the other.',
     );
+  }
   return {
     voices,
     unisonBars: chords.filter((chord) => chord.length === 1).map((chord) => getItem(chord, 0).bar),

@@ -24,12 +24,14 @@ export function getShiftedAlteration(note: SpelledPitch, shift: SpelledPitch): n
 export function shiftNote(note: SourceNote, shift: SpelledPitch): Pitch {
   const step = note.step + shift.step;
   const accidental = findAccidental(getShiftedAlteration(note, shift));
-  if (!accidental)
+  if (!accidental) {
     throw createBarError(
       note.bar,
       'needs a double sharp or double flat, which species counterpoint does not use.',
     );
-  if (step < MIN_STEP || step > MAX_STEP)
+  }
+  if (step < MIN_STEP || step > MAX_STEP) {
     throw createBarError(note.bar, 'has a note outside the range from C1 to C8.');
+  }
   return { step, accidental };
 }

@@ -97,16 +97,18 @@ function writeSystem(
 
   const top = writer.y + (isLineOnTop ? labelHeight : 0);
   const drawShapes = (shapes: readonly Shape[], x: number) => {
-    for (const shape of shapes)
+    for (const shape of shapes) {
       drawShape(
         writer.page,
         shape,
         { x: PDF_PAGE.margin + x * PDF_STAFF_SPACE, y: top },
         PDF_STAFF_SPACE,
       );
+    }
   };
-  for (const { middleY } of layout.staves.orderedStaves)
+  for (const { middleY } of layout.staves.orderedStaves) {
     drawShapes(createStaffLines(middleY, CLEF_AREA_WIDTH + system.width), 0);
+  }
   drawShapes(layout.clefShapes, 0);
   for (const bar of system.bars) drawShapes(bar.shapes, CLEF_AREA_WIDTH + bar.x);
 

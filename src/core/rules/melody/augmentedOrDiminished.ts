@@ -11,8 +11,9 @@ export const augmentedOrDiminishedRule = defineRule({
   species: ALL_SPECIES,
   detect(note) {
     const { previous, melodicInterval } = note;
-    if (!previous || !melodicInterval || !isAugmentedOrDiminished(melodicInterval))
+    if (!previous || !melodicInterval || !isAugmentedOrDiminished(melodicInterval)) {
       return undefined;
+    }
     return melodicInterval.stepCount <= STEPS.octave ? [previous, note] : undefined;
   },
 });

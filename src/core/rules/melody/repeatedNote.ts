@@ -12,8 +12,9 @@ export const repeatedNoteRule = defineRule({
   species: ALL_SPECIES,
   grouping: 'passage',
   detect(note, context) {
-    if (note.move !== 0 || !note.previous || isAnticipatedResolution(note.previous))
+    if (note.move !== 0 || !note.previous || isAnticipatedResolution(note.previous)) {
       return undefined;
+    }
     const limit = context.species === 1 ? 3 : 2;
     const repetitions = listLastAttacks(note, limit).filter((other) => isSamePitch(other, note));
     return repetitions.length === limit ? repetitions : undefined;

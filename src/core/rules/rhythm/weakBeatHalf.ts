@@ -14,8 +14,9 @@ export const weakBeatHalfRule = defineRule({
 
     // Whether a half note on beat 3 is tied on is known only at the note after it.
     const half = note.previous;
-    if (note.isTied || half?.duration !== 'half' || half.offset !== BEAT_OFFSETS.third)
+    if (note.isTied || half?.duration !== 'half' || half.offset !== BEAT_OFFSETS.third) {
       return undefined;
+    }
     const downbeat = getDownbeat(half);
     const isAfterShorterNotes = downbeat !== undefined && downbeat !== half.previous;
     return isAfterShorterNotes && !downbeat.isSuspension ? [half] : undefined;

@@ -21,8 +21,9 @@ function summarizeAssessment(
 ): { summary: string; detail?: string } {
   const finding = expandedFinding ?? findings[0];
   if (isEmpty) return { summary: FIRST_USE_PROMPT };
-  if (isComplete && faultCount === 0 && !expandedFinding)
+  if (isComplete && faultCount === 0 && !expandedFinding) {
     return { summary: 'Complete, with no faults' };
+  }
   return finding
     ? { summary: `${finding.title} · bar ${finding.bar}`, detail: finding.message }
     : { summary: 'No findings so far' };

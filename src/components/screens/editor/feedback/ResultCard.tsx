@@ -18,19 +18,21 @@ import { useExerciseNavigation } from '../../../navigation/useExerciseNavigation
 import { CardHeading } from './CardHeading';
 
 function describeResult({ cautionCount, hasGeneratedNotes }: Assessment) {
-  if (hasGeneratedNotes)
+  if (hasGeneratedNotes) {
     return {
       icon: CheckIcon,
       title: 'Complete, with help',
       message:
         'The blue notes were written for you. Replace them with your own for this exercise to count in the course.',
     };
-  if (cautionCount === 0)
+  }
+  if (cautionCount === 0) {
     return {
       icon: CheckCheckIcon,
       title: 'Flawless',
       message: 'Not one fault or caution, from the first note to the cadence.',
     };
+  }
   return {
     icon: CheckIcon,
     title: 'Complete, with no faults',
