@@ -16,7 +16,7 @@ export interface FixCandidate {
 }
 
 /** The `size` of a tie or value edit, on the scale of steps that a pitch moves. */
-const RHYTHM_EDIT_SIZE = 1.5;
+const RHYTHM_EDIT_SIZE = 0.5;
 
 /** Moves the notes from `firstIndex` to `lastIndex` to each other pitch, all to the same one. */
 function listPitchCandidates(
