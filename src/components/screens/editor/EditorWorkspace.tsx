@@ -36,7 +36,6 @@ export const EditorWorkspace = memo(function EditorWorkspace() {
       case 'landscape':
         return (
           <View style={[styles.columns, styles.landscapeFrame]}>
-            {' '}
             <View style={commonStyles.fill}>
               {score}
               {renderToolbar(['notes'])}
