@@ -27,7 +27,8 @@ function computeAssessment(exercise: Counterpoint, showLater: boolean): Assessme
   const faultCount = countFindings(findings, 'fault');
   const completeBarCount = line.barCount - listIncompleteBars(line).length;
   const isComplete = completeBarCount === line.barCount;
-  const hasGeneratedNotes = getSoundingNotes(line.notes).some(({ isGenerated }) => isGenerated);
+  const soundingNotes = getSoundingNotes(line.notes);
+  const hasGeneratedNotes = soundingNotes.some(({ isGenerated }) => isGenerated);
   const isPassed = isComplete && faultCount === 0 && !hasGeneratedNotes;
   const passedProgress = findings.length === 0 ? 'flawless' : 'noFaults';
   return {
@@ -36,7 +37,7 @@ function computeAssessment(exercise: Counterpoint, showLater: boolean): Assessme
     cautionCount: findings.length - faultCount,
     barCount: line.barCount,
     completeBarCount,
-    isEmpty: getSoundingNotes(line.notes).length === 0,
+    isEmpty: soundingNotes.length === 0,
     isComplete,
     hasGeneratedNotes,
     progress: isPassed ? passedProgress : 'started',

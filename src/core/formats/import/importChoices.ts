@@ -61,13 +61,14 @@ function guessMode(score: SourceScore, cantusIndex: number): Mode {
 /** Returns the guessed mode and each other one in which the cantus needs no accidental but B♭. */
 export function listModeOptions(score: SourceScore, cantusIndex: number): Mode[] {
   const { notes } = getItem(score.voices, cantusIndex);
+  const guessedMode = guessMode(score, cantusIndex);
   return MODES.filter((mode) => {
     const shift = findModeShift(getItem(notes, -1), mode);
     const isModal = (note: SourceNote) =>
       ['none', findModalAccidental(note.step + shift.step, mode, Infinity) ?? 'none'].includes(
         findAccidental(getShiftedAlteration(note, shift)) ?? '',
       );
-    return mode === guessMode(score, cantusIndex) || notes.every(isModal);
+    return mode === guessedMode || notes.every(isModal);
   });
 }
 
