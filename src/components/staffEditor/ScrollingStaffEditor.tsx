@@ -45,7 +45,7 @@ export function ScrollingStaffEditor({
   const styles = useStyles();
   const layout = useEditableLayout(score, editing.findings);
   const system = getItem(layout.systems, 0);
-  const [paper, handlePaperLayout] = useMeasuredSize();
+  const [container, handleContainerLayout] = useMeasuredSize();
   const [{ width: viewportWidth }, handleViewportLayout] = useMeasuredSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
@@ -59,7 +59,7 @@ export function ScrollingStaffEditor({
   );
 
   const fittingStaffSpace =
-    fillsHeight && paper.height > 0 ? paper.height / layout.staves.height : Infinity;
+    fillsHeight && container.height > 0 ? container.height / layout.staves.height : Infinity;
   const staffSpace = clampNumber(
     fittingStaffSpace,
     STAFF_SPACES.minimumEditor,
@@ -101,7 +101,10 @@ export function ScrollingStaffEditor({
           onJump={(fraction) => scrollToOffset(fraction * contentWidth - viewportWidth / 2, false)}
         />
       )}
-      <View onLayout={handlePaperLayout} style={[styles.paper, fillsHeight && commonStyles.fill]}>
+      <View
+        onLayout={handleContainerLayout}
+        style={[styles.container, fillsHeight && commonStyles.fill]}
+      >
         <ClefArea layout={layout} staffSpace={staffSpace} />
         <ScrollView
           ref={scrollViewRef}
@@ -148,7 +151,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.border,
     boxShadow: `2px 0 5px ${colors.border}`,
   },
-  paper: {
+  container: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.small,

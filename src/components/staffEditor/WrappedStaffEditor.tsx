@@ -86,14 +86,14 @@ function WrappedSystems({
 export function WrappedStaffEditor(props: WrappedStaffEditorProps) {
   const [viewport, handleLayout] = useMeasuredSize();
   return (
-    <Card onLayout={handleLayout} style={styles.paper}>
+    <Card onLayout={handleLayout} style={styles.container}>
       {viewport.width > 0 && <WrappedSystems {...props} viewport={viewport} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: { flex: 1, padding: 0, overflow: 'hidden' },
+  container: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { padding: SPACING.gutter, gap: SPACING.gutter },
   system: { flexDirection: 'row' },
 });

@@ -18,23 +18,23 @@ export function useReveal(
   const { audioEngine } = useRuntime();
   const isMotionReduced = useReducedMotion();
   const hasRevealedRef = useRef(false);
-  const reveal = useStableCallback((firstTick: number, lastTick: number) => {
+  const revealRange = useStableCallback((firstTick: number, lastTick: number) => {
     revealTicks(firstTick, lastTick, hasRevealedRef.current && !isMotionReduced);
     hasRevealedRef.current = true;
   });
 
   useEffect(() => {
-    if (request && isReady) reveal(request.tick, request.tick);
-  }, [request, isReady, reveal]);
+    if (request && isReady) revealRange(request.tick, request.tick);
+  }, [request, isReady, revealRange]);
 
   useEffect(() => {
     let revealedBar: number | undefined;
     return audioEngine.subscribeToState(() => {
       const { bar } = audioEngine.getState();
       if (bar !== undefined && bar !== revealedBar) {
-        reveal(getBarStartTick(bar), getBarStartTick(bar + 1) - 1);
+        revealRange(getBarStartTick(bar), getBarStartTick(bar + 1) - 1);
       }
       revealedBar = bar;
     });
-  }, [audioEngine, reveal]);
+  }, [audioEngine, revealRange]);
 }

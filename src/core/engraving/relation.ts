@@ -18,11 +18,13 @@ function connectPoints(points: readonly Point[]): Segment[] {
   return points.slice(1).flatMap((end, index) => {
     const start = getItem(points, index);
     const share = STROKE_INSET / Math.hypot(end.x - start.x, end.y - start.y);
-    const interpolate = (fraction: number) => ({
+    const interpolatePoint = (fraction: number) => ({
       x: start.x + (end.x - start.x) * fraction,
       y: start.y + (end.y - start.y) * fraction,
     });
-    return share < 0.5 ? [{ start: interpolate(share), end: interpolate(1 - share) }] : [];
+    return share < 0.5
+      ? [{ start: interpolatePoint(share), end: interpolatePoint(1 - share) }]
+      : [];
   });
 }
 

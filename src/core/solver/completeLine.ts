@@ -63,7 +63,7 @@ function rewindLine(line: SearchNode, barCount: number, root: SearchNode): Searc
  * Searches with a beam. While the line has a caution, searches again from an earlier bar with a
  * new plan, and finally backtracks with every caution forbidden.
  */
-function* findStylishLine(search: Search, root: SearchNode): SearchTask<SearchNode | undefined> {
+function* findLowCostLine(search: Search, root: SearchNode): SearchTask<SearchNode | undefined> {
   const { space, plan } = search;
   const width = BEAM_WIDTHS[space.context.species];
   let best = yield* findBestContinuation(search, root, space.endTick, width);
@@ -98,7 +98,7 @@ function* searchCompletion(exercise: Counterpoint, seed: number): SearchTask<Sea
   // A beam can miss every legal line, so backtracking is the fallback.
   const root = createRootNode(space, space.gaps[0]?.startTick ?? space.endTick);
   const line =
-    (yield* findStylishLine(search, root)) ??
+    (yield* findLowCostLine(search, root)) ??
     (yield* findLegalContinuation(search, root, space.endTick));
   return line
     ? { status: 'completed', notes: collectNotes(line.last) }

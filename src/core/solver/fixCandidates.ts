@@ -71,7 +71,7 @@ export function listSingleCandidates(
   rule: Rule,
 ): FixCandidate[] {
   return indexes.flatMap((index) => {
-    // A shorter value leaves a gap, which would silence any rule without mending anything.
+    // A shorter value leaves a gap, which would suppress any rule without fixing the violation.
     const rhythmCandidates = listRhythmCandidates(space, index).filter(
       ({ edits }) => rule.topic === 'rhythm' || getItem(edits, 0).type === 'toggleTie',
     );

@@ -36,7 +36,7 @@ export interface Search {
   /** Rules that add `STYLE_WEIGHTS.caution` to the cost of a note. */
   readonly costlyRules: RuleIndex;
   /** Caches `getNoteCost` of each candidate, by start tick. */
-  readonly pricedCandidates: Map<number, readonly Omit<Branch, 'parent'>[]>;
+  readonly scoredCandidates: Map<number, readonly Omit<Branch, 'parent'>[]>;
 }
 
 /** A computation that pauses between steps, so that its caller can slice or cancel it. */
@@ -55,7 +55,7 @@ export function createSearch(
     plan: createStylePlan(space.context, seed),
     forbiddenRules: createRuleIndex(rules.filter(isForbidden)),
     costlyRules: createRuleIndex(rules.filter((rule) => !isForbidden(rule))),
-    pricedCandidates: new Map(),
+    scoredCandidates: new Map(),
   };
 }
 
@@ -65,15 +65,15 @@ export function createRootNode({ writtenLine }: SearchSpace, tick: number): Sear
   return { last, tick, cost: 0, cautionTicks: [] };
 }
 
-function listPricedCandidates({ space, plan, pricedCandidates }: Search, tick: number) {
-  const priced =
-    pricedCandidates.get(tick) ??
+function listScoredCandidates({ space, plan, scoredCandidates }: Search, tick: number) {
+  const scored =
+    scoredCandidates.get(tick) ??
     listCandidates(space, tick).map((candidate) => ({
       candidate,
       cost: getNoteCost(candidate, space, plan),
     }));
-  pricedCandidates.set(tick, priced);
-  return priced;
+  scoredCandidates.set(tick, scored);
+  return scored;
 }
 
 /** Penalises a note before `written` that would add or remove the student's tie. */
@@ -93,7 +93,7 @@ export function listBranches(search: Search, parent: SearchNode): Branch[] {
   const baseCost =
     parent.cost + (previous && written ? getTieChangeCost(previous, written, context) : 0);
   const branches: Branch[] = [];
-  for (const { candidate, cost } of listPricedCandidates(search, tick)) {
+  for (const { candidate, cost } of listScoredCandidates(search, tick)) {
     if (previous && Math.abs(candidate.step - previous.step) > maxMove) continue;
     const transitionCost = previous
       ? getTransitionCost(previous, candidate, context, search.plan)

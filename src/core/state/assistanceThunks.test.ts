@@ -2,7 +2,7 @@ import { buildExercise, formatLine } from '../../../test/builders';
 import { openTestEditor } from '../../../test/openTestEditor';
 import { findAnotherEnding, finishLine, showHint } from './assistanceThunks';
 import { selectAssistance, selectSelectedNote } from './editorSelectors';
-import { applyFix, leaveEditor, travelHistory } from './editThunks';
+import { applyFix, leaveEditor, navigateHistory } from './editThunks';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -20,7 +20,7 @@ describe('Finish my line', () => {
     const editor = await openLine();
     await editor.dispatch(finishLine());
 
-    editor.dispatch(travelHistory('undo'));
+    editor.dispatch(navigateHistory('undo'));
 
     expect(formatLine(editor.getNotes())).toBe('A4:h D5:h');
   });

@@ -11,7 +11,7 @@ import { SPECIES_DEFINITIONS } from '../exercise/species';
 import { createSlotEdit } from '../input/noteInput';
 import { DURATIONS, getEndTick, getStartTick, TICKS_PER_BAR } from '../music/duration';
 import { selectHistoryTarget, selectOpenExercise } from './editorSelectors';
-import { editLine, runNoteCommand, travelHistory } from './editThunks';
+import { editLine, runNoteCommand, navigateHistory } from './editThunks';
 import { settingsActions } from './settingsSlice';
 
 beforeEach(() => jest.useFakeTimers());
@@ -104,7 +104,7 @@ describe('editing', () => {
   it('drops the redo steps on a new edit', async () => {
     const editor = await openLine(1, '');
     editor.typeKeys('a');
-    editor.dispatch(travelHistory('undo'));
+    editor.dispatch(navigateHistory('undo'));
 
     editor.typeKeys('d');
 
@@ -187,10 +187,10 @@ describe('random edit sequences', () => {
     assertAfterGestures(({ getNotes, dispatch }, initialNotes, gestures) => {
       const finalNotes = getNotes();
 
-      gestures.forEach(() => dispatch(travelHistory('undo')));
+      gestures.forEach(() => dispatch(navigateHistory('undo')));
       expect(getNotes()).toEqual(initialNotes);
 
-      gestures.forEach(() => dispatch(travelHistory('redo')));
+      gestures.forEach(() => dispatch(navigateHistory('redo')));
       expect(getNotes()).toEqual(finalNotes);
     }));
 });

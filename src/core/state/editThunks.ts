@@ -118,7 +118,7 @@ export function applyFix(): AppThunk {
   };
 }
 
-export function travelHistory(direction: 'undo' | 'redo'): AppThunk {
+export function navigateHistory(direction: 'undo' | 'redo'): AppThunk {
   return (dispatch, getState) => {
     const exercise = selectOpenExercise(getState());
     const notes = selectHistoryTarget(getState(), direction);

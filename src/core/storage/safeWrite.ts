@@ -7,7 +7,7 @@ import { quarantineFile } from './quarantine';
 
 /**
  * Replaces the file `name` so that a whole version is on disk at every step. iOS cannot move a
- * file onto another, so the current file steps aside as a backup first.
+ * file onto another, so the current file is renamed to a backup first.
  */
 export async function replaceFile(
   fileSystem: FileSystem,

@@ -11,7 +11,7 @@ import { formatSetup, formatSpeciesAndMode } from '../../../core/exercise/exerci
 import type { Exercise } from '../../../core/exercise/model';
 import { formatSpecies } from '../../../core/exercise/species';
 import { selectHistoryTarget } from '../../../core/state/editorSelectors';
-import { travelHistory } from '../../../core/state/editThunks';
+import { navigateHistory } from '../../../core/state/editThunks';
 import { selectSaveStatus, type SaveStatus } from '../../../core/state/librarySelectors';
 import { AppText } from '../../controls/AppText';
 import { commonStyles } from '../../controls/commonStyles';
@@ -81,13 +81,13 @@ export function EditorHeader({
         icon={Undo2Icon}
         label="Undo"
         isDisabled={!canUndo}
-        onPress={() => dispatch(travelHistory('undo'))}
+        onPress={() => dispatch(navigateHistory('undo'))}
       />
       <IconButton
         icon={Redo2Icon}
         label="Redo"
         isDisabled={!canRedo}
-        onPress={() => dispatch(travelHistory('redo'))}
+        onPress={() => dispatch(navigateHistory('redo'))}
       />
       <IconButton icon={ShareIcon} label="Export" onPress={() => onOpenOverlay('export')} />
       <IconButton

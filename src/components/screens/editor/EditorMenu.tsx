@@ -24,7 +24,7 @@ export function EditorMenu({ exercise, onRename, ...sheetProps }: EditorMenuProp
   const selectedNote = useAppSelector((state) =>
     sheetProps.isOpen ? selectSelectedNote(state) : undefined,
   );
-  const clearFrom = (fromTick: number) => dispatch(editLine({ type: 'clear', fromTick }));
+  const clearFromTick = (fromTick: number) => dispatch(editLine({ type: 'clear', fromTick }));
   const items: MenuItem[] = [
     {
       label: 'Guide',
@@ -36,13 +36,13 @@ export function EditorMenu({ exercise, onRename, ...sheetProps }: EditorMenuProp
       label: 'Clear from here',
       icon: ArrowRightFromLineIcon,
       isDisabled: !selectedNote,
-      onSelect: () => selectedNote && clearFrom(getStartTick(selectedNote)),
+      onSelect: () => selectedNote && clearFromTick(getStartTick(selectedNote)),
     },
     {
       label: 'Clear line',
       icon: EraserIcon,
       isDisabled: getSoundingNotes(exercise.notes).length === 0,
-      onSelect: () => clearFrom(0),
+      onSelect: () => clearFromTick(0),
     },
   ];
   return <MenuSheet {...sheetProps} title={exercise.title} items={items} />;

@@ -46,7 +46,7 @@ function ExportOptions({ exercise }: { exercise: Exercise }) {
   const [workingFormat, setWorkingFormat] = useState<ExportFormat>();
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function exportAs(format: ExportFormat): Promise<void> {
+  async function exportFile(format: ExportFormat): Promise<void> {
     setWorkingFormat(format);
     setHasFailed(false);
     try {
@@ -81,7 +81,7 @@ function ExportOptions({ exercise }: { exercise: Exercise }) {
               subtitle={subtitle}
               trailing={<Icon icon={ShareIcon} size="medium" color="textSecondary" />}
               isDisabled={workingFormat !== undefined}
-              onPress={() => void exportAs(format)}
+              onPress={() => void exportFile(format)}
             />
           );
         })}

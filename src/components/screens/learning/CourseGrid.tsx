@@ -23,7 +23,7 @@ import { Touchable } from '../../controls/Touchable';
 import { useColors } from '../../hooks/useTheme';
 import { useExerciseNavigation } from '../../navigation/useExerciseNavigation';
 
-export const PROGRESS_LOOKS = {
+export const PROGRESS_STYLES = {
   new: { label: 'Not started', icon: undefined, background: 'surfaceVariant', foreground: 'text' },
   started: {
     label: 'Started',
@@ -45,15 +45,21 @@ export const PROGRESS_LOOKS = {
   },
 } as const;
 
-const NEXT_LOOK = { icon: ArrowRightIcon, background: 'accent', foreground: 'onAccent' } as const;
+const NEXT_CELL_STYLE = {
+  icon: ArrowRightIcon,
+  background: 'accent',
+  foreground: 'onAccent',
+} as const;
 
 function Cell({ cell, isNext }: { cell: CourseCell; isNext: boolean }) {
   const colors = useColors();
   const { openCourseCell } = useExerciseNavigation();
-  const { icon, background, foreground } = isNext ? NEXT_LOOK : PROGRESS_LOOKS[cell.progress];
+  const { icon, background, foreground } = isNext
+    ? NEXT_CELL_STYLE
+    : PROGRESS_STYLES[cell.progress];
   return (
     <Touchable
-      aria-label={`${formatDescription(cell)}: ${PROGRESS_LOOKS[cell.progress].label}${isNext ? ', next' : ''}`}
+      aria-label={`${formatDescription(cell)}: ${PROGRESS_STYLES[cell.progress].label}${isNext ? ', next' : ''}`}
       onPress={() => openCourseCell(cell)}
       style={styles.cell}
     >

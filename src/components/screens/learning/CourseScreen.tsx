@@ -19,13 +19,13 @@ import { Section } from '../../controls/Section';
 import { SeverityIcon } from '../../findings/SeverityIcon';
 import { useFocusedSelector } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
-import { CourseGrid, PROGRESS_LOOKS } from './CourseGrid';
+import { CourseGrid, PROGRESS_STYLES } from './CourseGrid';
 
 export function CourseScreen({ navigation }: ScreenProps<'Course'>) {
   const cells = useFocusedSelector(selectCourse);
   const frequentRules = useFocusedSelector(selectRuleFrequencies).slice(0, FREQUENT_RULE_COUNT);
   const nextCell = findNextCell(cells);
-  const { started, noFaults, flawless } = PROGRESS_LOOKS;
+  const { started, noFaults, flawless } = PROGRESS_STYLES;
   return (
     <ScrollScreen>
       <PageTitle
